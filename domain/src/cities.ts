@@ -16,9 +16,8 @@ export interface City {
 }
 
 function toCity(row: CityRow, regionGroup: string | null): City {
-  const [name, hindiName, stateCode, lat, lng, ...aliases] = row;
+  const [id, name, hindiName, stateCode, lat, lng, ...aliases] = row;
   const [state, hindiState] = stateNames[stateCode];
-  const id = name.toLowerCase().replace(/ /g, '-');
   return { id, name, hindiName, state, hindiState, regionGroup, lat, lng, aliases };
 }
 
