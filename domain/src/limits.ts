@@ -1,0 +1,22 @@
+/** Limits that both the app and the server state or enforce. Text lengths count characters. */
+export const LIMITS = {
+  codeLength: 6,
+  resendSeconds: 30,
+  name: 80,
+  titleMin: 3,
+  title: 80,
+  customRole: 40,
+  locality: 80,
+  description: 1000,
+  note: 1000,
+  search: 80,
+  headcount: 50,
+  payPaise: 1_00_000_00,
+  activeJobs: 20,
+  matchesPerJob: 50,
+  matchNumbersPerDay: 100,
+  videoRequestHours: 168,
+  defaultPage: 50,
+  page: 100,
+  payGuidanceMinWorkers: 10,
+} as const;

@@ -1,0 +1,49 @@
+import { ROLE_NAMES } from './role-names';
+import { CATEGORIES, type Category } from './roles';
+import { searchKey } from './text';
+
+/** What else people call each role: English, Hindi, and Hindi in Latin letters. */
+const OTHER_NAMES: Record<Category, string> = {
+  helper: 'assistant,kitchen helper,sahayak,madadgar,सहायक,मददगार',
+  delivery: 'delivery boy,rider,courier,डिलिवरी,कूरियर',
+  driver: 'chauffeur,driving,chalak,चालक,ड्राईवर',
+  cleaning:
+    'maid,housemaid,cleaner,housekeeping,housekeeper,sweeper,dishwasher,safai,safaiwala,bai,kaamwali,kamwali,jhadu,pocha,बाई,कामवाली,झाड़ू,पोछा,मेड',
+  cooking: 'cook,chef,rasoiya,rasoia,bawarchi,halwai,khansama,maharaj,रसोइया,रसोईया,बावर्ची,हलवाई,कुक,शेफ़',
+  security_guard: 'guard,security,watchman,gatekeeper,chowkidar,chaukidar,darban,चौकीदार,दरबान,सिक्योरिटी',
+  construction:
+    'mason,labour,labourer,labor,mistri,mistry,mazdoor,majdoor,beldar,मिस्त्री,मज़दूर,राजमिस्त्री,बेलदार',
+  warehouse: 'loader,loading,unloading,packer,picker,godown,hamal,palledar,लोडर,हम्माल,पल्लेदार',
+  factory: 'machine operator,assembler,karkhana,फ़ैक्ट्री,कारखाना',
+  shop_work: 'shop,salesman,salesgirl,cashier,counter boy,dukan,dukaan,दुकान,सेल्समैन,कैशियर',
+  office_work: 'office,peon,clerk,receptionist,data entry,chaprasi,चपरासी,ऑफ़िस,दफ़्तर',
+  other: '',
+};
+
+// People type Hindi with or without the dot under a letter.
+const keyOf = (text: string): string => searchKey(text).replace(/\u093c/g, '');
+
+function namesOf(category: Category): string[] {
+  const { en, hi } = ROLE_NAMES[category];
+  return [en, hi, ...OTHER_NAMES[category].split(',')].filter(Boolean).map(keyOf);
+}
+
+/** The skills that a search for applicants means: those with a name or a word that starts with it. */
+export function skillsSearchedBy(query: string): Category[] {
+  const key = keyOf(query);
+  if (key === '') return [];
+  return CATEGORIES.filter((category) => {
+    const { en, hi } = ROLE_NAMES[category];
+    return ` ${keyOf(`${en} ${hi}`)}`.includes(` ${key}`) || namesOf(category).includes(key);
+  });
+}
+
+/** The listed role that a free-text role names, such as cleaning for "house maid". */
+export function listedRoleFor(typed: string): Category | undefined {
+  const words = ` ${keyOf(typed).replace(/[.,/&()-]/g, ' ')} `;
+  return CATEGORIES.find(
+    (category) =>
+      category !== 'other' &&
+      namesOf(category).some((name) => words.includes(` ${name} `) || words.includes(` ${name}s `)),
+  );
+}
