@@ -1,0 +1,91 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { now, secondsFromNow } from '../db/columns';
+import { inTransaction, onlyRow, preparedOnce, type Database } from '../db/database';
+import { pushTokens } from '../db/schema/push-tokens';
+import { refreshTokens, signIns } from '../db/schema/sign-ins';
+import { Refused } from '../refused';
+
+export const SIGN_IN_SECONDS = 90 * 86_400;
+
+export interface Grant {
+  signInId: string;
+  refreshToken: string;
+}
+
+// The token is 256 random bits, so a plain hash is enough.
+const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
+
+async function grant(tx: Database, signInId: string, parentHash: string | null): Promise<Grant> {
+  const refreshToken = randomBytes(32).toString('base64url');
+  await tx.insert(refreshTokens).values({ hash: hashOf(refreshToken), signInId, parentHash });
+  return { signInId, refreshToken };
+}
+
+export async function startSignIn(tx: Database, employerId: string): Promise<Grant> {
+  const { id } = onlyRow(
+    await tx
+      .insert(signIns)
+      .values({ employerId, expiresAt: secondsFromNow(SIGN_IN_SECONDS) })
+      .returning(),
+  );
+  return grant(tx, id, null);
+}
+
+/**
+ * Exchanges a refresh token for its successor. The old one works until a successor is used, since the reply
+ * may be lost. After that it can only be a copy, and the sign-in ends for everyone who holds it.
+ */
+export async function renewSignIn(db: Database, refreshToken: string): Promise<Grant> {
+  const hash = hashOf(refreshToken);
+  const renewed = await inTransaction(db, async (tx) => {
+    const [token] = await tx.select().from(refreshTokens).where(eq(refreshTokens.hash, hash));
+    if (!token) return null;
+    const itsSignIn = and(eq(signIns.id, token.signInId), gt(signIns.expiresAt, now));
+    const [signIn] = await tx.select().from(signIns).where(itsSignIn).for('update');
+    if (!signIn) return null;
+    if (signIn.usedHash !== hash && signIn.usedHash !== token.parentHash) {
+      await tx.delete(signIns).where(itsSignIn);
+      return null;
+    }
+    await tx
+      .update(signIns)
+      .set({ usedHash: hash, expiresAt: secondsFromNow(SIGN_IN_SECONDS) })
+      .where(itsSignIn);
+    return grant(tx, signIn.id, hash);
+  });
+  if (!renewed) throw new Refused('unauthorized');
+  return renewed;
+}
+
+export async function endSignIn(
+  db: Database,
+  refreshToken: string,
+  pushToken?: string | null,
+): Promise<void> {
+  await inTransaction(db, async (tx) => {
+    const owner = tx
+      .select({ id: refreshTokens.signInId })
+      .from(refreshTokens)
+      .where(eq(refreshTokens.hash, hashOf(refreshToken)));
+    const [ended] = await tx.delete(signIns).where(inArray(signIns.id, owner)).returning();
+    if (!ended || !pushToken) return;
+    await tx
+      .delete(pushTokens)
+      .where(and(eq(pushTokens.token, pushToken), eq(pushTokens.employerId, ended.employerId)));
+  });
+}
+
+const signInById = preparedOnce((db) =>
+  db
+    .select({ employerId: signIns.employerId })
+    .from(signIns)
+    .where(eq(signIns.id, sql.placeholder('id')))
+    .prepare('sign_in_by_id'),
+);
+
+export async function employerOfSignIn(db: Database, id: string): Promise<string> {
+  const [signIn] = await signInById(db).execute({ id });
+  if (!signIn) throw new Refused('unauthorized');
+  return signIn.employerId;
+}

@@ -1,0 +1,38 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { MIGRATIONS_DIR } from '../paths';
+import type { Connection, Database } from './database';
+
+const MIGRATION_LOCK = 7_001;
+
+export function connectToPostgres(url: string, onError: (error: Error) => void, poolSize = 10): Connection {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: 5_000,
+    keepAlive: true,
+    // A server that vanished in mid-transaction must not hold its locks for long.
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  // A connection that breaks, idle or in use, emits an error that would otherwise end the process.
+  pool.on('connect', (client) => client.on('error', onError));
+  pool.on('error', () => {});
+
+  return {
+    db: drizzle(pool) as unknown as Database,
+    executeSql: (text, values) => pool.query(text, values),
+    async migrate(andThen) {
+      const client = await pool.connect();
+      try {
+        await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+        await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+        await andThen();
+      } finally {
+        // Closing the connection releases the lock.
+        client.release(true);
+      }
+    },
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,24 @@
+import type { Channel, Outcome } from '@hiring/domain/contact';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { moment } from '../columns';
+import { jobs } from './jobs';
+
+export const contacts = pgTable(
+  'contacts',
+  {
+    /** Made by the phone, so it is unique only within its job. */
+    id: uuid('id').notNull(),
+    jobId: uuid('job_id')
+      .notNull()
+      .references(() => jobs.id, { onDelete: 'cascade' }),
+    /** No foreign key: whether a record is accepted must not tell which workers exist. */
+    workerId: uuid('worker_id').notNull(),
+    channel: text('channel').$type<Channel>().notNull(),
+    outcome: text('outcome').$type<Outcome>(),
+    at: moment('at').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.jobId, table.id] }),
+    index('contacts_job_worker').on(table.jobId, table.workerId, table.at, table.id),
+  ],
+);
