@@ -1,0 +1,9 @@
+/**
+ * What the device keeps. A change to a stored shape raises its version and, except for the cache, which is
+ * fetched again, comes with a tested migration.
+ */
+export const stored = {
+  session: { name: 'hiring.session', version: 1 },
+  preferences: { name: 'hiring.preferences', version: 1 },
+  cache: { name: 'hiring.cache', version: 1 },
+} as const;

@@ -1,0 +1,12 @@
+/** Every cached answer's key. All that belongs to one job starts with `ofJob`, so that one call refreshes it. */
+export const keys = {
+  account: ['account'],
+  jobLists: ['jobs'],
+  jobList: (tab: string) => ['jobs', tab],
+  ofJob: (jobId: string) => ['job', jobId],
+  job: (jobId: string) => ['job', jobId, 'detail'],
+  applicants: (jobId: string) => ['job', jobId, 'applicants'],
+  matches: (jobId: string) => ['job', jobId, 'matches'],
+  candidate: (jobId: string, workerId: string) => ['job', jobId, 'candidate', workerId],
+  notifications: ['notifications'],
+} as const;

@@ -1,0 +1,27 @@
+import type { en } from '../en';
+
+export const common: typeof en.common = {
+  appName: 'पार्ट टाइम हायरिंग',
+  back: 'पीछे',
+  next: 'आगे',
+  save: 'सेव करें',
+  cancel: 'रहने दें',
+  dismiss: 'हटाएँ',
+  retry: 'फिर कोशिश करें',
+  undo: 'वापस लें',
+  loading: 'लोड हो रहा है',
+  optional: '(ज़रूरी नहीं)',
+  language: 'भाषा',
+  offline: 'ऑफ़लाइन',
+  notSavedTitle: 'यह अभी फ़ोन में नहीं है',
+  notSavedHint: 'इंटरनेट आने पर यह खुल जाएगा।',
+  loadFailed: 'यह लोड नहीं हो सका',
+  unreachable: 'सर्वर से संपर्क नहीं हो सका। अपना इंटरनेट देखें।',
+  demo: 'डेमो: सभी कामगार नमूने हैं',
+  city: 'शहर',
+  chooseCity: 'शहर चुनें',
+  searchCity: 'शहर खोजें',
+  ncr: 'दिल्ली NCR',
+  otherCities: 'दूसरे शहर',
+  noCity: 'इस नाम का शहर नहीं मिला। पास का बड़ा शहर खोजें।',
+};

@@ -1,0 +1,34 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAccountCache } from '@/hooks/useAccountCache';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useText } from '@/hooks/useText';
+import { accountDataLoaded } from '@/state/account-data';
+import { links } from './links';
+import { Stack } from './Stack';
+
+/** Waits for the device's stores, never for the network. */
+function Screens(): ReactElement | null {
+  const t = useText();
+  const restoring = useIsRestoring();
+  const loaded = useLoaded(accountDataLoaded);
+  if (restoring || !loaded) return null;
+  return (
+    <NavigationContainer linking={links} documentTitle={{ formatter: () => t('common.appName') }}>
+      <Stack />
+    </NavigationContainer>
+  );
+}
+
+export default function SignedInApp({ employerId }: { employerId: string }): ReactElement {
+  return (
+    <PersistQueryClientProvider {...useAccountCache(employerId)}>
+      <GestureHandlerRootView>
+        <Screens />
+      </GestureHandlerRootView>
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,21 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import type { Routes } from './routes';
+
+/** Addresses for a browser's Back and Reload. The phone app takes no links. */
+export const links: LinkingOptions<Routes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    path: 'app',
+    initialRouteName: 'Jobs',
+    screens: {
+      ProfileSetup: 'welcome',
+      Jobs: '',
+      JobDetail: { path: 'jobs/:jobId', screens: { Applicants: '', Matches: 'matches' } },
+      Worker: 'jobs/:jobId/workers/:workerId',
+      Notifications: 'notifications',
+      Settings: 'settings',
+    },
+  },
+};

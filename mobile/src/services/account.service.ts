@@ -1,0 +1,10 @@
+import type { AccountChange, Employer } from '@hiring/domain/schemas/account';
+import { request } from './http';
+
+export function fetchAccount(): Promise<Employer> {
+  return request('GET', '/account');
+}
+
+export function changeAccount(change: AccountChange): Promise<Employer> {
+  return request('PATCH', '/account', { body: change });
+}

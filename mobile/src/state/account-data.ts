@@ -1,0 +1,10 @@
+import type { AccountStore } from './account-store';
+
+/** Every store that holds an account's data. Signed-in screens wait for all of them. */
+const stores: Pick<AccountStore<unknown>, 'loaded' | 'forget'>[] = [];
+
+export const accountDataLoaded = Promise.all(stores.map((store) => store.loaded));
+
+export function forgetAccountData(employerId: string): void {
+  for (const store of stores) store.forget(employerId);
+}
