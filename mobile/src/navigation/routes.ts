@@ -9,6 +9,7 @@ export type JobTabRoutes = {
 export type Routes = {
   ProfileSetup: undefined;
   Jobs: undefined;
+  JobForm: { jobId: string; basedOn?: string };
   JobDetail: { jobId: string } & NavigatorScreenParams<JobTabRoutes>;
   Worker: { jobId: string; workerId: string };
   Notifications: undefined;

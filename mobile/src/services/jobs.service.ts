@@ -1,11 +1,28 @@
-import type { Job, JobsPage } from '@hiring/domain/schemas/job';
+import type { Job, JobChange, JobsPage } from '@hiring/domain/schemas/job';
+import type { JobFields } from '@hiring/domain/schemas/job-fields';
 import type { JobStatus } from '@hiring/domain/status';
 import { request } from './http';
+
+const pathOf = (jobId: string): string => `/jobs/${encodeURIComponent(jobId)}`;
 
 export function fetchJobs(statuses: readonly JobStatus[], cursor: string | null): Promise<JobsPage> {
   return request('GET', '/jobs', { query: { status: statuses.join(','), cursor } });
 }
 
 export function fetchJob(jobId: string): Promise<Job> {
-  return request('GET', `/jobs/${encodeURIComponent(jobId)}`);
+  return request('GET', pathOf(jobId));
+}
+
+export function changeJob(jobId: string, change: JobChange): Promise<Job> {
+  return request('PATCH', pathOf(jobId), { body: change });
+}
+
+export function deleteServerDraft(jobId: string): Promise<void> {
+  return request('DELETE', pathOf(jobId));
+}
+
+/** Safe to repeat after any failure: the id is the device's, so every try concerns the same job. */
+export async function publishJob(jobId: string, fields: JobFields): Promise<Job> {
+  await request('POST', '/jobs', { body: { ...fields, id: jobId } });
+  return request('POST', `${pathOf(jobId)}/publish`);
 }

@@ -1,0 +1,12 @@
+/** Many desktop browsers have no share sheet; there the text is copied. */
+export async function shareText(text: string): Promise<'shared' | 'copied'> {
+  if (!navigator.share) {
+    await navigator.clipboard.writeText(text);
+    return 'copied';
+  }
+  await navigator.share({ text }).catch((error: Error) => {
+    // Closing the sheet is no failure.
+    if (error.name !== 'AbortError') throw error;
+  });
+  return 'shared';
+}
