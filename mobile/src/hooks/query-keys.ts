@@ -9,4 +9,6 @@ export const keys = {
   matches: (jobId: string) => ['job', jobId, 'matches'],
   candidate: (jobId: string, workerId: string) => ['job', jobId, 'candidate', workerId],
   notifications: ['notifications'],
+  notificationList: ['notifications', 'list'],
+  unreadCount: ['notifications', 'unread'],
 } as const;

@@ -19,6 +19,13 @@ export class RequestFailure extends Error {
   }
 }
 
+/** For `catch`: lets through the one refusal which says that what was wanted is already so. */
+export function unlessRefusedAs(code: Refusal): (failure: RequestFailure) => void {
+  return (failure) => {
+    if (failure.code !== code) throw failure;
+  };
+}
+
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: RequestFailure;

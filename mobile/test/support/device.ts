@@ -7,6 +7,7 @@ const unboxed = () => ({
   connection: { isConnected: true, isInternetReachable: null },
   connectionListeners: new Set(),
   appStateListeners: new Set(),
+  videoPlayers: [],
 });
 
 export const device = {
