@@ -1,20 +1,8 @@
-// Runs Expo's command line in the app's folder, off the network.
-import { spawnSync } from 'node:child_process';
-import { createRequire } from 'node:module';
+// Expo's command line, in the app's folder and off the network.
+process.chdir(`${import.meta.dirname}/../mobile`);
+process.env.EXPO_OFFLINE = '1';
+process.env.EXPO_NO_TELEMETRY = '1';
+// The server offers the web build under /app.
+if (process.argv.includes('web')) process.env.WEB_BASE_URL = '/app';
 
-const { status } = spawnSync(
-  process.execPath,
-  [createRequire(import.meta.url).resolve('expo/bin/cli'), ...process.argv.slice(2)],
-  {
-    cwd: new URL('../mobile', import.meta.url),
-    stdio: 'inherit',
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      // The server offers the web build under /app.
-      ...(process.argv.includes('web') && { WEB_BASE_URL: '/app' }),
-    },
-  },
-);
-process.exitCode = status ?? 1;
+await import('expo/bin/cli');
