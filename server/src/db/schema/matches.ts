@@ -1,15 +1,6 @@
 import type { Category } from '@hiring/domain/roles';
-import {
-  boolean,
-  index,
-  integer,
-  pgTable,
-  primaryKey,
-  smallint,
-  text,
-  timestamp,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { moment, now } from '../columns';
 import { jobs } from './jobs';
 import { workers } from './workers';
 
@@ -33,7 +24,7 @@ export const matches = pgTable(
     /** Paise a month between the ask and the offer, either way. */
     payGap: integer('pay_gap').notNull(),
     dismissed: boolean('dismissed').notNull().default(false),
-    createdAt: timestamp('created_at', { withTimezone: true, precision: 3 }).notNull().defaultNow(),
+    createdAt: moment('created_at').notNull().default(now),
   },
   (row) => [primaryKey({ columns: [row.jobId, row.workerId] }), index('matches_worker').on(row.workerId)],
 );

@@ -1,0 +1,86 @@
+import { LIMITS } from '@hiring/domain/limits';
+import type { Category } from '@hiring/domain/roles';
+import type { Localities, PayAsks } from '@hiring/domain/schemas/market';
+import { searchKey } from '@hiring/domain/text';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { preparedOnce, type Database } from '../db/database';
+import { jobs } from '../db/schema/jobs';
+import { askCounts, localityCounts } from '../db/schema/workers';
+
+const SUGGESTIONS = 20;
+/** A search looks through this many of the employer's latest jobs, and of the city's commonest localities. */
+const SEARCHED = 200;
+
+const value = sql.placeholder;
+
+const asksInCity = preparedOnce((db) =>
+  db
+    .select({ monthlyPay: askCounts.monthlyPay, workers: askCounts.workers })
+    .from(askCounts)
+    .where(and(eq(askCounts.skill, value('category')), eq(askCounts.cityId, value('cityId'))))
+    .orderBy(askCounts.monthlyPay)
+    .prepare('asks_in_city'),
+);
+
+export async function readPayAsks(
+  db: Database,
+  query: { category: Category; cityId: string },
+): Promise<PayAsks> {
+  const asks = await asksInCity(db).execute(query);
+  const workers = asks.reduce((sum, ask) => sum + ask.workers, 0);
+  const percentiles: number[] = [];
+  if (workers < LIMITS.payGuidanceMinWorkers) return { workers, percentiles };
+
+  let passed = 0;
+  for (const ask of asks) {
+    passed += ask.workers;
+    while (percentiles.length < Math.floor((passed * 100) / workers)) percentiles.push(ask.monthlyPay);
+  }
+  return { workers, percentiles };
+}
+
+const ownLocalities = preparedOnce((db) =>
+  db
+    .select({ name: jobs.locality })
+    .from(jobs)
+    .where(and(eq(jobs.employerId, value('employerId')), eq(jobs.cityId, value('cityId'))))
+    .orderBy(desc(jobs.createdAt))
+    .limit(SEARCHED)
+    .prepare('own_localities'),
+);
+
+const commonLocalities = preparedOnce((db) => {
+  const commonest = db
+    .select()
+    .from(localityCounts)
+    .where(eq(localityCounts.cityId, value('cityId')))
+    .orderBy(desc(localityCounts.workers), localityCounts.key)
+    .limit(SEARCHED)
+    .as('commonest');
+  return db
+    .select({ name: commonest.name, key: commonest.key })
+    .from(commonest)
+    .where(sql`strpos(${commonest.key}, ${value('typed')}) > 0`)
+    .orderBy(desc(commonest.workers), commonest.key)
+    .limit(SUGGESTIONS)
+    .prepare('common_localities');
+});
+
+export async function suggestLocalities(
+  db: Database,
+  employerId: string,
+  { cityId, q = '' }: { cityId: string; q?: string },
+): Promise<Localities> {
+  const typed = searchKey(q);
+  const own = await ownLocalities(db).execute({ employerId, cityId });
+  const common = await commonLocalities(db).execute({ cityId, typed });
+
+  const byKey = new Map<string, Localities['items'][number]>();
+  for (const { name, key, isOwn } of [
+    ...own.map(({ name }) => ({ name, key: searchKey(name), isOwn: true })),
+    ...common.map((locality) => ({ ...locality, isOwn: false })),
+  ]) {
+    if (key.includes(typed) && !byKey.has(key)) byKey.set(key, { name, own: isOwn });
+  }
+  return { items: [...byKey.values()].slice(0, SUGGESTIONS) };
+}

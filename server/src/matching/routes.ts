@@ -1,0 +1,32 @@
+import { application } from '@hiring/domain/schemas/application';
+import { matchesPage, workerChoice } from '@hiring/domain/schemas/match';
+import { pageQuery } from '@hiring/domain/schemas/page';
+import type { Context } from '../context';
+import { forEmployer, idParams, jobWorkerParams, noContent, type Api } from '../http/api';
+import { dismissMatch, inviteMatch, listMatches } from './queries';
+
+export function matchingRoutes(api: Api, { db }: Context): void {
+  api.get(
+    '/jobs/:id/matches',
+    {
+      config: forEmployer,
+      schema: { params: idParams, querystring: pageQuery, response: { 200: matchesPage } },
+    },
+    ({ employerId, params, query }) => listMatches(db, { employerId, jobId: params.id }, query),
+  );
+
+  api.delete(
+    '/jobs/:id/matches/:workerId',
+    { config: forEmployer, schema: { params: jobWorkerParams, response: noContent } },
+    async ({ employerId, params }, reply) => {
+      await dismissMatch(db, { employerId, jobId: params.id }, params.workerId);
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.post(
+    '/jobs/:id/invites',
+    { config: forEmployer, schema: { params: idParams, body: workerChoice, response: { 200: application } } },
+    ({ employerId, params, body }) => inviteMatch(db, { employerId, jobId: params.id }, body.workerId),
+  );
+}

@@ -1,0 +1,96 @@
+import { LIMITS } from '@hiring/domain/limits';
+import { POINTS, type Offer } from '@hiring/domain/match-score';
+import { monthlyPay } from '@hiring/domain/pay';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { workers } from '../db/schema/workers';
+import { cityIdsAround } from './geography';
+import type { RatedWorker } from './ranks';
+
+export type MatchedJob = Offer & { id: string };
+export type FoundWorker = RatedWorker & { id: string };
+
+/** What `rate` reads of a worker. */
+export const ratedColumns = {
+  skills: workers.skills,
+  cityId: workers.cityId,
+  lat: workers.lat,
+  lng: workers.lng,
+  expectedPay: workers.expectedPay,
+  expectedPayUnit: workers.expectedPayUnit,
+};
+
+const value = sql.placeholder;
+const offer = sql`${value('offer')}::int`;
+const cityId = sql`${value('cityId')}`;
+
+/** Workers who are listed, were dismissed, have applied or have declined. */
+const taken = sql`taken as materialized (
+  select worker_id from matches where job_id = ${value('jobId')}
+  union all select worker_id from applications where job_id = ${value('jobId')} and status <> 'invited'
+  union all select unnest(${value('found')}::uuid[])
+)`;
+
+/** One score tier in one city: a range of the index, read outward from the offer. */
+function tier(city: SQL, home: boolean, affordable: boolean): SQL {
+  const points = (home ? POINTS.sameCity : POINTS.nearby) + (affordable ? POINTS.pay : 0);
+  const direction = sql.raw(affordable ? 'desc' : 'asc');
+  return sql`(
+    select worker_id, ${sql.raw(String(points))} as points, abs(monthly_pay - ${offer}) as gap
+    from worker_reach
+    where skill = ${value('skill')} and city_id = ${city} and home = ${sql.raw(String(home))}
+      and monthly_pay ${sql.raw(affordable ? '<=' : '>')} ${offer}
+      and worker_id not in (select worker_id from taken)
+    order by monthly_pay ${direction}, worker_id ${direction}
+    limit ${sql.raw(String(LIMITS.matchesPerJob))}
+  )`;
+}
+
+const nearTiers = sql`
+  select worker_id from (
+    ${tier(cityId, true, true)} union all ${tier(cityId, true, false)} union all
+    ${tier(cityId, false, true)} union all ${tier(cityId, false, false)}
+  ) tiers
+  order by points desc, gap, worker_id`;
+
+// The cities arrive in order, so PostgreSQL stops at the first ones that fill the places.
+const farTier = (affordable: boolean): SQL => sql`
+  select worker_id
+  from unnest(${value('around')}::text[]) with ordinality as city (id, place)
+  cross join lateral ${tier(sql`city.id`, true, affordable)} tier
+  order by city.place, gap, worker_id`;
+
+/** Best first. By the time a far search runs, every near worker is taken or found. */
+const SEARCHES = [
+  { name: 'near_workers', tiers: nearTiers },
+  { name: 'far_affordable_workers', tiers: farTier(true) },
+  { name: 'far_dearer_workers', tiers: farTier(false) },
+];
+
+/**
+ * The best workers who are free to become matches, for that many places: near ones by score and then pay
+ * closest to the offer, then far ones by score and then nearest city.
+ */
+export async function findBestWorkers(db: Database, job: MatchedJob, places: number): Promise<FoundWorker[]> {
+  const found: FoundWorker[] = [];
+  for (const { name, tiers } of SEARCHES) {
+    if (found.length >= places) break;
+    const best = sql`(with ${taken} ${tiers} limit ${value('places')}) best`;
+    const rows = await db
+      .select({ id: workers.id, ...ratedColumns })
+      .from(workers)
+      .innerJoin(best, eq(workers.id, sql`best.worker_id`))
+      .prepare(name)
+      .execute({
+        jobId: job.id,
+        skill: job.category,
+        cityId: job.cityId,
+        offer: monthlyPay(job.payAmount, job.payUnit),
+        around: cityIdsAround(job.cityId),
+        found: found.map(({ id }) => id),
+        places: places - found.length,
+      });
+    found.push(...rows);
+  }
+  return found;
+}
