@@ -38,7 +38,7 @@ const common = z.object({
   ),
   PUSH_GATEWAY_URL: z.optional(webAddress),
   PUSH_GAP_SECONDS: whole(30, 0, 3600),
-  IOS_BUNDLE_ID: z._default(z.string(), 'in.parttimehiring.employer'),
+  IOS_BUNDLE_ID: z._default(z.string(), 'app.parttimehiring.employer'),
   RATE_LIMIT_PER_MINUTE: whole(600, 1, 1e9),
   CODES_PER_NUMBER_AND_ADDRESS_PER_DAY: whole(10, 1, 1e9),
   CODES_PER_NUMBER_PER_DAY: whole(30, 1, 1e9),

@@ -11,6 +11,9 @@ export const cursorPart = {
 /** The position in a list that is ordered newest first. */
 export const newestFirst = z.tuple([cursorPart.moment, cursorPart.id]);
 
+/** A position ahead of every row, so that one prepared statement serves the first page too. */
+export const NEWEST = ['infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff'] as const;
+
 /** The sort key of the last row of the page before, or undefined on the first page. */
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodMiniType<Key>): Key | undefined {
   if (!cursor) return undefined;

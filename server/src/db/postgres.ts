@@ -6,7 +6,7 @@ import type { Connection, Database } from './database';
 
 const MIGRATION_LOCK = 7_001;
 
-export function connectToPostgres(url: string, onError: (error: Error) => void, poolSize = 10): Connection {
+export function connectToPostgres(url: string, poolSize = 10): Connection {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
@@ -16,7 +16,8 @@ export function connectToPostgres(url: string, onError: (error: Error) => void, 
     idle_in_transaction_session_timeout: 30_000,
   });
   // A connection that breaks, idle or in use, emits an error that would otherwise end the process.
-  pool.on('connect', (client) => client.on('error', onError));
+  // The pool replaces it, and a query that it broke reports the failure.
+  pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', () => {});
 
   return {

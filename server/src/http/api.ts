@@ -3,6 +3,7 @@ import { id } from '@hiring/domain/schemas/fields';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
+import type { OwnJob } from '../jobs/queries';
 
 export type Api = FastifyInstance<
   Server,
@@ -35,3 +36,8 @@ export const jobWorkerParams = z.object({ id, workerId: id });
 
 /** The response of a route that has nothing to say: `reply.code(204).send(null)`. */
 export const noContent = { 204: z.null() };
+
+/** The job that a route under `/jobs/:id` is about, tied to the employer who asks. */
+export function ownJobOf({ employerId, params }: { employerId: string; params: { id: string } }): OwnJob {
+  return { employerId, jobId: params.id };
+}

@@ -43,7 +43,7 @@ export async function createDatabase(clusterUrl: string) {
 
 export async function testDatabase() {
   const cluster = process.env.TEST_POSTGRES_URL;
-  return cluster ? connectToPostgres(await createDatabase(cluster), console.error) : inMemoryDatabase();
+  return cluster ? connectToPostgres(await createDatabase(cluster)) : inMemoryDatabase();
 }
 
 export async function query<Row>(connection: Connection, text: string, values?: unknown[]) {

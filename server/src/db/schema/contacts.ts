@@ -2,6 +2,7 @@ import type { Channel, Outcome } from '@hiring/domain/contact';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../columns';
 import { jobs } from './jobs';
+import { workers } from './workers';
 
 export const contacts = pgTable(
   'contacts',
@@ -11,8 +12,9 @@ export const contacts = pgTable(
     jobId: uuid('job_id')
       .notNull()
       .references(() => jobs.id, { onDelete: 'cascade' }),
-    /** No foreign key: whether a record is accepted must not tell which workers exist. */
-    workerId: uuid('worker_id').notNull(),
+    workerId: uuid('worker_id')
+      .notNull()
+      .references(() => workers.id),
     channel: text('channel').$type<Channel>().notNull(),
     outcome: text('outcome').$type<Outcome>(),
     at: moment('at').notNull(),

@@ -1,0 +1,38 @@
+import { eq, gt, and } from 'drizzle-orm';
+import { now, secondsFromNow } from '../db/columns';
+import type { Database } from '../db/database';
+import { signInCodes } from '../db/schema/sign-ins';
+
+const CODE_SECONDS = 5 * 60;
+const WRONG_TRIES = 5;
+
+export interface HashedCode {
+  phoneHash: string;
+  codeHash: string;
+}
+
+/** Replaces the number's earlier code, if it had one. */
+export async function storeCode(db: Database, code: HashedCode): Promise<void> {
+  const row = { ...code, wrongTries: 0, expiresAt: secondsFromNow(CODE_SECONDS) };
+  await db.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.phoneHash, set: row });
+}
+
+export async function dropCode(tx: Database, phoneHash: string): Promise<void> {
+  await tx.delete(signInCodes).where(eq(signInCodes.phoneHash, phoneHash));
+}
+
+/** Uses the code up, or counts a wrong try. It does not throw, since the count must commit. */
+export async function spendCode(
+  tx: Database,
+  { phoneHash, codeHash }: HashedCode,
+): Promise<'right' | 'wrong_code' | 'code_expired'> {
+  const live = and(eq(signInCodes.phoneHash, phoneHash), gt(signInCodes.expiresAt, now));
+  const [stored] = await tx.select().from(signInCodes).where(live).for('update');
+  if (!stored) return 'code_expired';
+
+  const isRight = stored.codeHash === codeHash;
+  const wrongTries = stored.wrongTries + 1;
+  if (isRight || wrongTries === WRONG_TRIES) await dropCode(tx, phoneHash);
+  else await tx.update(signInCodes).set({ wrongTries }).where(live);
+  return isRight ? 'right' : 'wrong_code';
+}
