@@ -11,6 +11,8 @@ export let { act, fireEvent, waitFor, within } = {} as typeof Library;
 export let server: Awaited<ReturnType<typeof startStandIn>>;
 
 beforeAll(async () => {
+  // Answers from a real server arrive whenever they do, not inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   server = await startStandIn(path.resolve(__dirname, '../../..'));
 });
 
@@ -43,8 +45,9 @@ export async function launchApp() {
   library.configure({ asyncUtilTimeout: 20_000 });
   ({ act, fireEvent, waitFor, within } = library);
   user = library.userEvent.setup();
-  ({ unmount } = await library.renderAsync(require('react').createElement(require('@/App').App)));
+  ({ unmount } = library.render(require('react').createElement(require('@/App').App)));
   ({ screen } = library);
+  await act(async () => {});
 }
 
 /** Leaves `employer`, from `server.signIn()`, signed in on the device, and launches the app. */
