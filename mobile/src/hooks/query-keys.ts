@@ -6,6 +6,8 @@ export const keys = {
   ofJob: (jobId: string) => ['job', jobId],
   job: (jobId: string) => ['job', jobId, 'detail'],
   applicants: (jobId: string) => ['job', jobId, 'applicants'],
+  roster: (jobId: string) => ['job', jobId, 'applicants', 'roster'],
+  applicantCounts: (jobId: string) => ['job', jobId, 'applicants', 'counts'],
   matches: (jobId: string) => ['job', jobId, 'matches'],
   candidate: (jobId: string, workerId: string) => ['job', jobId, 'candidate', workerId],
   notifications: ['notifications'],

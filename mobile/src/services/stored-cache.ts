@@ -8,10 +8,12 @@ import { currentSession } from '@/state/session';
 // Android cannot read back a value over 2 MB, and drafts share its 6 MB database with this cache.
 const MAX_CHARACTERS = 1_000_000;
 const MAX_PAGES = 10;
+const MAX_ROWS = 500;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
 function firstPages(data: unknown): unknown {
+  if (Array.isArray(data)) return data.slice(0, MAX_ROWS);
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
   return pages && pageParams
     ? { pages: pages.slice(0, MAX_PAGES), pageParams: pageParams.slice(0, MAX_PAGES) }

@@ -1,7 +1,9 @@
 import type { AccountStore } from './account-store';
+import { changes } from './changes';
+import { unansweredCall } from './contact';
 
 /** Every store that holds an account's data. Signed-in screens wait for all of them. */
-const stores: Pick<AccountStore<unknown>, 'loaded' | 'forget'>[] = [];
+const stores: Pick<AccountStore<unknown>, 'loaded' | 'forget'>[] = [changes, unansweredCall];
 
 export const accountDataLoaded = Promise.all(stores.map((store) => store.loaded));
 

@@ -1,5 +1,7 @@
 import { account } from './account';
+import { applicants } from './applicants';
 import { common } from './common';
+import { contact } from './contact';
 import { format } from './format';
 import { jobs } from './jobs';
 import { matches } from './matches';
@@ -9,6 +11,8 @@ export const en = {
   common,
   format,
   account,
+  applicants,
+  contact,
   jobs,
   matches,
   video,

@@ -1,6 +1,8 @@
 import type { en } from '../en';
 import { account } from './account';
+import { applicants } from './applicants';
 import { common } from './common';
+import { contact } from './contact';
 import { format } from './format';
 import { jobs } from './jobs';
 import { matches } from './matches';
@@ -10,6 +12,8 @@ export const hi: typeof en = {
   common,
   format,
   account,
+  applicants,
+  contact,
   jobs,
   matches,
   video,

@@ -1,0 +1,57 @@
+import type { Application } from '@hiring/domain/schemas/application';
+import { decide, type Decision } from '@hiring/domain/status';
+import { selectionAsync } from 'expo-haptics';
+import { textIn } from '@/locales/text';
+import { queueChanges } from '@/state/changes';
+import { appLanguage } from '@/state/preferences';
+import { showToast } from '@/state/toast';
+
+// What an employer does about an application. Each takes effect at once and reaches the server by the queue.
+
+export interface Reviewed {
+  application: Application;
+  name: string;
+}
+
+export type Verdict = Exclude<Decision, 'applied'>;
+
+const about = ({ application: { id, jobId, workerId }, name }: Reviewed) =>
+  ({ applicationId: id, jobId, workerId, name }) as const;
+
+export function markSeen(person: Reviewed): void {
+  queueChanges({ ...about(person), kind: 'seen' });
+}
+
+export function saveNote(person: Reviewed, note: string): void {
+  queueChanges({ ...about(person), kind: 'note', note });
+}
+
+export function canDecide(application: Application, to: Decision): boolean {
+  return application.status !== to && decide(application, to) !== null;
+}
+
+export function queueDecision(person: Reviewed, to: Decision): void {
+  queueChanges({ ...about(person), kind: 'decision', from: person.application.status, to });
+}
+
+/** Decides for those of `people` whose status allows it, and offers Undo in a toast. */
+export function decideWithUndo(people: Reviewed[], to: Verdict, onUndo?: () => void): void {
+  const t = textIn(appLanguage());
+  const decided = people.filter(({ application }) => canDecide(application, to));
+  const made = decided.map(
+    (one) => ({ ...about(one), kind: 'decision', from: one.application.status, to }) as const,
+  );
+  queueChanges(...made);
+  // A phone without a vibrator rejects.
+  selectionAsync().catch(() => undefined);
+
+  const message = t(`applicants.decided.${to}`, { count: decided.length, name: decided[0]?.name });
+  const unchanged = people.length - decided.length;
+  showToast(unchanged > 0 ? `${message} · ${t('applicants.unchanged', { count: unchanged })}` : message, {
+    label: t('common.undo'),
+    onPress() {
+      queueChanges(...made.map((change) => ({ ...change, from: to, to: change.from as Decision })));
+      onUndo?.();
+    },
+  });
+}

@@ -1,0 +1,32 @@
+import type {
+  ApplicantsPage,
+  ApplicantsQuery,
+  Application,
+  ApplicationChange,
+  Decisions,
+  DecisionsResult,
+} from '@hiring/domain/schemas/application';
+import type { Candidate } from '@hiring/domain/schemas/candidate';
+import { request } from './http';
+
+const jobPath = (jobId: string): string => `/jobs/${encodeURIComponent(jobId)}`;
+
+export function fetchApplicants(jobId: string, query: ApplicantsQuery): Promise<ApplicantsPage> {
+  return request('GET', `${jobPath(jobId)}/applicants`, { query });
+}
+
+export function fetchApplicantLanguages(jobId: string): Promise<{ items: string[] }> {
+  return request('GET', `${jobPath(jobId)}/applicant-languages`);
+}
+
+export function fetchCandidate(jobId: string, workerId: string): Promise<Candidate> {
+  return request('GET', `${jobPath(jobId)}/workers/${encodeURIComponent(workerId)}`);
+}
+
+export function changeApplication(applicationId: string, change: ApplicationChange): Promise<Application> {
+  return request('PATCH', `/applications/${encodeURIComponent(applicationId)}`, { body: change });
+}
+
+export function sendDecisions(jobId: string, decisions: Decisions): Promise<DecisionsResult> {
+  return request('PATCH', `${jobPath(jobId)}/applications`, { body: decisions });
+}
