@@ -13,4 +13,7 @@ export const keys = {
   notifications: ['notifications'],
   notificationList: ['notifications', 'list'],
   unreadCount: ['notifications', 'unread'],
+  pushPermission: ['push', 'permission'],
+  pushToken: ['push', 'token'],
+  pushRegistration: (token: string | null | undefined, language: string) => ['push', 'sent', token, language],
 } as const;

@@ -3,6 +3,7 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useCleanExit } from '@/hooks/account/useLeave';
 import { useAccountCache } from '@/hooks/useAccountCache';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useText } from '@/hooks/useText';
@@ -24,6 +25,7 @@ function Screens(): ReactElement | null {
 }
 
 export default function SignedInApp({ employerId }: { employerId: string }): ReactElement {
+  useCleanExit(employerId);
   return (
     <PersistQueryClientProvider {...useAccountCache(employerId)}>
       <GestureHandlerRootView>

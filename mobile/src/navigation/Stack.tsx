@@ -1,7 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { usePushes } from '@/hooks/push/usePushes';
+import { EditProfileScreen } from '@/screens/edit-profile';
 import { JobsScreen } from '@/screens/jobs';
+import { NotificationsScreen } from '@/screens/notifications';
 import { ProfileSetupScreen } from '@/screens/profile-setup';
+import { SettingsScreen } from '@/screens/settings';
 import { useSession } from '@/state/session';
 import type { Routes } from './routes';
 
@@ -10,6 +14,7 @@ const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 /** `getComponent` leaves a screen's code unrun until it is first opened. */
 export function Stack(): ReactElement {
   const isNew = useSession(({ session }) => session?.isNew);
+  usePushes();
   return (
     <Navigator screenOptions={{ headerShown: false }}>
       {isNew ? (
@@ -17,6 +22,9 @@ export function Stack(): ReactElement {
       ) : (
         <>
           <Screen name="Jobs" getComponent={() => JobsScreen} />
+          <Screen name="Notifications" getComponent={() => NotificationsScreen} />
+          <Screen name="Settings" getComponent={() => SettingsScreen} />
+          <Screen name="EditProfile" getComponent={() => EditProfileScreen} />
         </>
       )}
     </Navigator>

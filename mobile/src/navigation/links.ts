@@ -16,6 +16,12 @@ export const links: LinkingOptions<Routes> = {
       Worker: 'jobs/:jobId/workers/:workerId',
       Notifications: 'notifications',
       Settings: 'settings',
+      EditProfile: 'settings/profile',
     },
   },
 };
+
+/** Has a browser start at Jobs next time, as a phone always does. */
+export function forgetAddress(): void {
+  if (links.enabled) history.replaceState(null, '', '/app/');
+}

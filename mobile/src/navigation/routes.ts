@@ -14,6 +14,7 @@ export type Routes = {
   Worker: { jobId: string; workerId: string };
   Notifications: undefined;
   Settings: undefined;
+  EditProfile: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,4 +1,4 @@
-import type { AccountChange, Employer } from '@hiring/domain/schemas/account';
+import type { AccountChange, Employer, PushRegistration } from '@hiring/domain/schemas/account';
 import { request } from './http';
 
 export function fetchAccount(): Promise<Employer> {
@@ -7,4 +7,8 @@ export function fetchAccount(): Promise<Employer> {
 
 export function changeAccount(change: AccountChange): Promise<Employer> {
   return request('PATCH', '/account', { body: change });
+}
+
+export function addPushToken(registration: PushRegistration): Promise<void> {
+  return request('POST', '/account/push-tokens', { body: registration });
 }

@@ -4,6 +4,7 @@ import type { ErrorAnswer } from '@hiring/domain/schemas/error';
 import { textIn } from '@/locales/text';
 import { appLanguage } from '@/state/preferences';
 import { currentSession, endSession, updateSession } from '@/state/session';
+import { reportFailedCall } from './crash-reports';
 import { serverAddress } from './device/server-address';
 import { RequestFailure } from './request-failure';
 
@@ -59,8 +60,12 @@ export async function send<Answer = void>(
     if (!response.ok) throw await failureOf(response);
     return (response.status === 204 ? undefined : await response.json()) as Answer;
   } catch (error) {
-    if (error instanceof RequestFailure) throw error;
-    throw new RequestFailure(0, 'unreachable', textIn(appLanguage())('common.unreachable'));
+    const failure =
+      error instanceof RequestFailure
+        ? error
+        : new RequestFailure(0, 'unreachable', textIn(appLanguage())('common.unreachable'));
+    reportFailedCall(method, path, failure);
+    throw failure;
   } finally {
     clearTimeout(timer);
   }

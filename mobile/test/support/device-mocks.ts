@@ -59,6 +59,7 @@ jest.mock('expo-constants', () => {
 });
 
 jest.mock('expo-video', () => require('./video-mock').videoOn(mockDevice));
+jest.mock('expo-notifications', () => require('./push-mock').notificationsOn(mockDevice));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: mockDevice.locale }] }));
 jest.mock('expo-crypto', () => ({ randomUUID: mockUuid }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));

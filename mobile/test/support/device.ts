@@ -1,3 +1,5 @@
+import { pushSystem } from './push-mock';
+
 /** The phone that the app runs on in a test. It outlives the app, as a real one does. */
 const unboxed = () => ({
   serverUrl: '',
@@ -8,6 +10,7 @@ const unboxed = () => ({
   connectionListeners: new Set(),
   appStateListeners: new Set(),
   videoPlayers: [],
+  push: pushSystem(),
 });
 
 export const device = {

@@ -1,7 +1,7 @@
 import { problemText } from '@hiring/domain/messages';
 import { profile, type Profile } from '@hiring/domain/schemas/account';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +14,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useChangeAccount } from '@/hooks/account/useAccount';
 import { useLanguage, useText } from '@/hooks/useText';
 import { CityField } from './CityField';
+import { DiscardGuard } from './DiscardGuard';
 
 interface Props {
   header: ReactNode;
@@ -34,11 +35,13 @@ export function ProfileForm({ header, initial, onSaved }: Props): ReactElement {
   const isBusiness = useWatch({ control, name: 'type' }) === 'business';
 
   const save = handleSubmit((values) =>
-    change.mutate(
-      { ...values, businessName: isBusiness ? values.businessName : null },
-      { onSuccess: onSaved },
-    ),
+    change.mutate({ ...values, businessName: isBusiness ? values.businessName : null }),
   );
+  // After the render that lowers the guard, so that leaving asks nothing.
+  const finish = useEffectEvent(() => onSaved?.());
+  useEffect(() => {
+    if (change.isSuccess) finish();
+  }, [change.isSuccess]);
   const errorOf = (name: keyof Profile): string | undefined => {
     const problem = formState.errors[name]?.message;
     return problem ? problemText(problem, language) : change.error?.fields[name];
@@ -110,6 +113,7 @@ export function ProfileForm({ header, initial, onSaved }: Props): ReactElement {
           )}
         />
       </ScrollView>
+      {onSaved && <DiscardGuard unsaved={formState.isDirty && !change.isSuccess} />}
     </Screen>
   );
 }

@@ -24,6 +24,8 @@ export function useChangeAccount(): UseMutationResult<Employer, RequestFailure, 
   const client = useQueryClient();
   return useMutation({
     mutationFn: changeAccount,
+    // One at a time, so that the last change is the one that stays.
+    scope: { id: 'account' },
     onSuccess(employer) {
       client.setQueryData(keys.account, employer);
       updateSession({ isNew: employer.isNew });

@@ -15,6 +15,8 @@ export const common = {
   notSavedHint: 'This will load when you are back online.',
   loadFailed: 'Could not load this',
   unreachable: 'Could not reach the server. Check your connection.',
+  crashedTitle: 'Something went wrong',
+  crashedHint: 'Your jobs and drafts are safe. Check your connection and try again.',
   demo: 'Demo: all workers are samples',
   city: 'City',
   chooseCity: 'Choose a city',

@@ -6,6 +6,8 @@ import { format } from './format';
 import { jobs } from './jobs';
 import { matches } from './matches';
 import { video } from './video';
+import { notifications } from './notifications';
+import { settings } from './settings';
 
 export const en = {
   common,
@@ -16,4 +18,6 @@ export const en = {
   jobs,
   matches,
   video,
+  notifications,
+  settings,
 };

@@ -17,6 +17,8 @@ export const common: typeof en.common = {
   notSavedHint: 'इंटरनेट आने पर यह खुल जाएगा।',
   loadFailed: 'यह लोड नहीं हो सका',
   unreachable: 'सर्वर से संपर्क नहीं हो सका। अपना इंटरनेट देखें।',
+  crashedTitle: 'कुछ गड़बड़ हो गई',
+  crashedHint: 'आपकी नौकरियाँ और ड्राफ़्ट सुरक्षित हैं। इंटरनेट देखकर फिर कोशिश करें।',
   demo: 'डेमो: सभी कामगार नमूने हैं',
   city: 'शहर',
   chooseCity: 'शहर चुनें',

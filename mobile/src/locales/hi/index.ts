@@ -7,6 +7,8 @@ import { format } from './format';
 import { jobs } from './jobs';
 import { matches } from './matches';
 import { video } from './video';
+import { notifications } from './notifications';
+import { settings } from './settings';
 
 export const hi: typeof en = {
   common,
@@ -17,4 +19,6 @@ export const hi: typeof en = {
   jobs,
   matches,
   video,
+  notifications,
+  settings,
 };

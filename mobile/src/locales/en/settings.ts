@@ -1,0 +1,27 @@
+export const settings = {
+  title: 'Settings',
+  profile: 'Profile',
+  editProfile: 'Edit profile',
+  profileSaved: 'Profile saved',
+  discardTitle: 'Discard your changes?',
+  discardHint: 'They have not been saved.',
+  discard: 'Discard',
+  notifyApplicants: 'New applicants and videos',
+  notifyMatches: 'New Smart Matches',
+  account: 'Account',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutHint: 'Your jobs and drafts stay. You will need an SMS code to sign in again.',
+  deleteAccount: 'Delete account',
+  deleteTitle: 'Delete your account?',
+  deleteHint: 'Your profile, jobs, drafts, notes and call records will be gone for good.',
+  typeWord: 'Type {{word}} to confirm',
+  wrongWord: 'Type {{word}} in capital letters.',
+  delete: 'Delete',
+  yourData: 'Your data',
+  dataKept:
+    'Until you delete your account, we keep your mobile number, profile, jobs, decisions, notes, the calls and chats you start here, and an ID for sending notifications to this phone. We sell none of it.',
+  dataSeen:
+    'Workers see your name, business name and jobs, and your number only when you contact them. Crash reports go to Google’s Crashlytics without names or numbers.',
+  cityCredit: 'City list adapted from GeoNames (geonames.org), CC BY 4.0',
+};

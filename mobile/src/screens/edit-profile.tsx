@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProfileForm } from '@/components/account/ProfileForm';
+import { Header } from '@/components/ui/Header';
+import { layout } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/Screen';
+import { Waiting } from '@/components/ui/Waiting';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/routes';
+import { showToast } from '@/state/toast';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+  const t = useText();
+  const account = useAccount();
+  const header = <Header title={t('settings.editProfile')} subtitle={t('account.setupHint')} />;
+  if (!account.data)
+    return (
+      <Screen header={header}>
+        <View style={layout.list}>
+          <Waiting query={account} />
+        </View>
+      </Screen>
+    );
+  return (
+    <ProfileForm
+      header={header}
+      initial={account.data}
+      onSaved={() => {
+        navigation.goBack();
+        showToast(t('settings.profileSaved'));
+      }}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+import type { PushService } from '@/services/push/push-service';
+
+/** The server pushes only to phones. */
+export const devicePush: PushService | null = null;
