@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { MATCH_SCORE } from '@hiring/domain/match-score';
 import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
@@ -13,6 +14,7 @@ import {
   isListedFor,
   isMatchOf,
   lockJobs,
+  ratingColumns,
   refill,
 } from './list-queries';
 import { rate } from './ranks';
@@ -41,7 +43,13 @@ async function rescoreApplications(tx: Database, job: JobRow): Promise<void> {
 /** Rescores the matches that hold their place, and drops the rest for the refill to choose afresh. */
 async function rescoreMatches(tx: Database, job: JobRow): Promise<void> {
   const listed = await tx
-    .select({ id: workers.id, active: workers.active, invited: isInvited, ...ratedColumns })
+    .select({
+      id: workers.id,
+      active: workers.active,
+      invited: isInvited,
+      ...ratedColumns,
+      stored: ratingColumns,
+    })
     .from(matches)
     .innerJoin(workers, eq(workers.id, matches.workerId))
     .leftJoin(applications, inviteOfMatch)
@@ -50,27 +58,24 @@ async function rescoreMatches(tx: Database, job: JobRow): Promise<void> {
   for (const worker of listed) {
     const rating = rate(job, worker);
     const holdsPlace = worker.invited || job.status !== 'active';
-    if (holdsPlace && worker.active && rating.score >= MATCH_SCORE) {
+    if (!holdsPlace || !worker.active || rating.score < MATCH_SCORE) leaving.push(worker.id);
+    else if (!isDeepStrictEqual(rating, worker.stored)) {
       await tx.update(matches).set(rating).where(isMatchOf(job.id, worker.id));
-    } else leaving.push(worker.id);
+    }
   }
   if (leaving.length === 0) return;
   await tx.delete(matches).where(and(eq(matches.jobId, job.id), inArray(matches.workerId, leaving)));
 }
 
 /**
- * Recomputes a job's matches and rescores its applications, without notifications. Call it after publishing,
- * reopening, or editing the role, pay or city. A job that is not active gains no matches.
+ * Recomputes a job's matches and rescores its applications, without notifications. Call it after any change
+ * of status, role, pay or city. A job that is not active keeps the matches that still fit, and gains none.
  */
 export async function rematchJob(tx: Database, jobId: string): Promise<void> {
   const job = found(await lockJobs(tx, [jobId]));
   await announceWorkerReads(tx);
   await rescoreApplications(tx, job);
   await rescoreMatches(tx, job);
-  await refill(tx, job);
-}
-
-/** Call it after closing or filling a job. The matches stay readable, and no more are added. */
-export async function stopMatching(tx: Database, jobId: string): Promise<void> {
-  await tx.delete(matchBars).where(eq(matchBars.jobId, jobId));
+  if (job.status === 'active') await refill(tx, job);
+  else await tx.delete(matchBars).where(eq(matchBars.jobId, jobId));
 }

@@ -13,6 +13,13 @@ export interface Listed extends Rating {
   invited: boolean;
 }
 
+export const ratingColumns = {
+  score: matches.score,
+  near: matches.near,
+  distanceKm: matches.distanceKm,
+  payGap: matches.payGap,
+};
+
 /** A worker who answers an invite leaves the matches, so any application of a match is an open invite. */
 export const inviteOfMatch = and(
   eq(applications.jobId, matches.jobId),
@@ -49,9 +56,8 @@ export async function waitForWorkerReads(db: Database): Promise<void> {
 }
 
 export function readList(tx: Database, jobId: string): Promise<Listed[]> {
-  const { workerId, score, near, distanceKm, payGap } = matches;
   return tx
-    .select({ workerId, score, near, distanceKm, payGap, invited: isInvited })
+    .select({ workerId: matches.workerId, ...ratingColumns, invited: isInvited })
     .from(matches)
     .leftJoin(applications, inviteOfMatch)
     .where(isListedFor(jobId))

@@ -3,30 +3,18 @@ import type { MatchesPage } from '@hiring/domain/schemas/match';
 import type { PageQuery } from '@hiring/domain/schemas/page';
 import { and, eq, not, sql } from 'drizzle-orm';
 import * as z from 'zod/mini';
+import { workerColumns } from '../applicants/worker-view';
 import { inTransaction, onlyRow, preparedOnce, type Database } from '../db/database';
 import { cursorPart, readCursor, toPage } from '../db/paging';
 import { applications } from '../db/schema/applications';
-import { jobs, type JobRow } from '../db/schema/jobs';
 import { matches } from '../db/schema/matches';
 import { workers } from '../db/schema/workers';
+import { findOwnJob, lockOwnJob, type OwnJob } from '../jobs/queries';
 import { found, Refused } from '../refused';
-import { inviteOfMatch, isInvited, isMatchOf, lockJobs, refill, saveBar } from './list-queries';
+import { inviteOfMatch, isInvited, isMatchOf, ratingColumns, refill, saveBar } from './list-queries';
 import { comparePlaces, inListOrder, placeOf } from './ranks';
 
-interface OwnJob {
-  employerId: string;
-  jobId: string;
-}
-
 const listPlace = z.tuple([cursorPart.int, cursorPart.int, cursorPart.int, cursorPart.id]);
-
-const ownJob = preparedOnce((db) =>
-  db
-    .select({ id: jobs.id })
-    .from(jobs)
-    .where(and(eq(jobs.id, sql.placeholder('jobId')), eq(jobs.employerId, sql.placeholder('employerId'))))
-    .prepare('own_job_for_matches'),
-);
 
 const matchesOfJob = preparedOnce((db) =>
   db
@@ -34,28 +22,11 @@ const matchesOfJob = preparedOnce((db) =>
       id: matches.id,
       jobId: matches.jobId,
       workerId: matches.workerId,
-      score: matches.score,
-      near: matches.near,
-      distanceKm: matches.distanceKm,
-      payGap: matches.payGap,
+      ...ratingColumns,
       dismissed: matches.dismissed,
       createdAt: matches.createdAt,
       invited: isInvited,
-      worker: {
-        id: workers.id,
-        name: workers.name,
-        cityId: workers.cityId,
-        locality: workers.locality,
-        skills: workers.skills,
-        experienceYears: workers.experienceYears,
-        expectedPay: workers.expectedPay,
-        expectedPayUnit: workers.expectedPayUnit,
-        languages: workers.languages,
-        videoUrl: workers.videoUrl,
-        videoDurationSec: workers.videoDurationSec,
-        active: workers.active,
-        erased: workers.erased,
-      },
+      worker: workerColumns,
     })
     .from(matches)
     .innerJoin(workers, eq(workers.id, matches.workerId))
@@ -68,15 +39,10 @@ const matchesOfJob = preparedOnce((db) =>
 /** A list holds at most 50, so it is read whole and paged here. */
 export async function listMatches(db: Database, job: OwnJob, page: PageQuery): Promise<MatchesPage> {
   const after = readCursor(page.cursor, listPlace);
-  found(await ownJob(db).execute({ ...job }));
+  await findOwnJob(db, job);
   const list = inListOrder(await matchesOfJob(db).execute({ jobId: job.jobId }));
   const rest = after ? list.filter((match) => comparePlaces(placeOf(match), after) > 0) : list;
   return toPage(rest, page.limit, placeOf);
-}
-
-async function lockOwnJob(tx: Database, own: OwnJob): Promise<JobRow> {
-  found(await ownJob(tx).execute({ ...own }));
-  return found(await lockJobs(tx, [own.jobId]));
 }
 
 /** Harmless to repeat. */

@@ -2,7 +2,7 @@ import { application } from '@hiring/domain/schemas/application';
 import { matchesPage, workerChoice } from '@hiring/domain/schemas/match';
 import { pageQuery } from '@hiring/domain/schemas/page';
 import type { Context } from '../context';
-import { forEmployer, idParams, jobWorkerParams, noContent, type Api } from '../http/api';
+import { forEmployer, idParams, jobWorkerParams, noContent, ownJobOf, type Api } from '../http/api';
 import { dismissMatch, inviteMatch, listMatches } from './queries';
 
 export function matchingRoutes(api: Api, { db }: Context): void {
@@ -12,14 +12,14 @@ export function matchingRoutes(api: Api, { db }: Context): void {
       config: forEmployer,
       schema: { params: idParams, querystring: pageQuery, response: { 200: matchesPage } },
     },
-    ({ employerId, params, query }) => listMatches(db, { employerId, jobId: params.id }, query),
+    (request) => listMatches(db, ownJobOf(request), request.query),
   );
 
   api.delete(
     '/jobs/:id/matches/:workerId',
     { config: forEmployer, schema: { params: jobWorkerParams, response: noContent } },
-    async ({ employerId, params }, reply) => {
-      await dismissMatch(db, { employerId, jobId: params.id }, params.workerId);
+    async (request, reply) => {
+      await dismissMatch(db, ownJobOf(request), request.params.workerId);
       return reply.code(204).send(null);
     },
   );
@@ -27,6 +27,6 @@ export function matchingRoutes(api: Api, { db }: Context): void {
   api.post(
     '/jobs/:id/invites',
     { config: forEmployer, schema: { params: idParams, body: workerChoice, response: { 200: application } } },
-    ({ employerId, params, body }) => inviteMatch(db, { employerId, jobId: params.id }, body.workerId),
+    (request) => inviteMatch(db, ownJobOf(request), request.body.workerId),
   );
 }
