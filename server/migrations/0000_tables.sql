@@ -212,6 +212,7 @@ CREATE INDEX "applications_newest" ON "applications" USING btree ("job_id",(stat
 CREATE INDEX "applications_counts" ON "applications" USING btree ("job_id","status","seen_by_employer","match_score","source","was_match") WHERE applied_at is not null;--> statement-breakpoint
 CREATE INDEX "contacts_job_worker" ON "contacts" USING btree ("job_id","worker_id","at","id");--> statement-breakpoint
 CREATE INDEX "jobs_employer" ON "jobs" USING btree ("employer_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "jobs_active" ON "jobs" USING btree ("created_at","id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "jobs_active_in_city" ON "jobs" USING btree ("city_id","created_at","id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "match_bars_near" ON "match_bars" USING btree ("category","city_id","bar");--> statement-breakpoint
 CREATE INDEX "match_bars_far" ON "match_bars" USING btree ("category","bar");--> statement-breakpoint

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { chown, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -35,10 +35,11 @@ async function unprivileged() {
   return { uid: Number(uid.stdout), gid: Number(gid.stdout) };
 }
 
-/** A throwaway cluster on loopback. `settings` are extra `name=value` pairs. */
-export async function startCluster(settings: string[] = []) {
+/** A cluster on loopback, in a throwaway folder or in `keptDir`. `settings` are extra `name=value` pairs. */
+export async function startCluster(settings: string[] = [], keptDir?: string) {
   const pgCtl = postgresBin('pg_ctl');
-  const dir = await mkdtemp(join(tmpdir(), 'hiring-postgres-'));
+  const dir = keptDir ?? (await mkdtemp(join(tmpdir(), 'hiring-postgres-')));
+  await mkdir(dir, { recursive: true });
   const user = await unprivileged();
   if (user) await chown(dir, user.uid, user.gid);
   const port = await freePort();
@@ -47,11 +48,14 @@ export async function startCluster(settings: string[] = []) {
     run(pgCtl, ['-D', 'data', '-l', 'log', '-w', ...args], { cwd: dir, ...user });
   const start = () => control('start', '-o', options.map((option) => `-c ${option}`).join(' '));
 
-  await control('init', '-o', '-U postgres -A trust -E UTF8 --no-locale --no-sync');
+  if (!existsSync(join(dir, 'data'))) {
+    await control('init', '-o', '-U postgres -A trust -E UTF8 --no-locale --no-sync');
+  }
   await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     start,
+    stop: () => control('stop', '-m', 'fast'),
     /** Stops it as a power cut would. */
     crash: () => control('stop', '-m', 'immediate'),
     async remove() {

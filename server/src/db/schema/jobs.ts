@@ -34,6 +34,9 @@ export const jobs = pgTable(
   },
   (table) => [
     index('jobs_employer').on(table.employerId, table.status, table.createdAt, table.id),
+    index('jobs_active')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'active'`),
     index('jobs_active_in_city')
       .on(table.cityId, table.createdAt, table.id)
       .where(sql`status = 'active'`),
