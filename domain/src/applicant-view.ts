@@ -41,7 +41,7 @@ export function narrowedBy({ q, status, video, language, contact }: Narrowing): 
   return ({ worker, status: current, lastContact, lastOutcome }) =>
     (!status || current === status) &&
     (video === undefined || (worker.videoUrl !== null) === video) &&
-    (!language || worker.languages.some((spoken) => searchKey(spoken) === searchKey(language))) &&
+    (!language || worker.languages.includes(language)) &&
     (contact !== 'none' || lastContact === null) &&
     (contact !== 'call_back' || lastOutcome === 'call_back') &&
     (sought === '' || isFound(worker));

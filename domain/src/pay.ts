@@ -47,3 +47,11 @@ export function formatAmount(paise: number): string {
 export function formatRupees(paise: number): string {
   return `₹${formatAmount(paise)}`;
 }
+
+/** How much more an ask is than an offer, in the offer's unit; negative when it is less. */
+export function payGap(ask: number, askUnit: PayUnit, offer: number, offerUnit: PayUnit): number {
+  const shown = convertPay(ask, askUnit, offerUnit) - offer;
+  const exact = monthlyPay(ask, askUnit) - monthlyPay(offer, offerUnit);
+  // Rounding the ask up to a rupee must not turn "no more than the offer" into "more".
+  return exact <= 0 ? Math.min(shown, 0) : shown;
+}

@@ -3,13 +3,21 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ContactSheet } from '@/components/contact/ContactSheet';
 import { useCleanExit } from '@/hooks/account/useLeave';
+import { useSendChanges } from '@/hooks/applicants/useSendChanges';
 import { useAccountCache } from '@/hooks/useAccountCache';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useText } from '@/hooks/useText';
 import { accountDataLoaded } from '@/state/account-data';
 import { links } from './links';
 import { Stack } from './Stack';
+
+/** Apart from the screens, which must not be drawn again for every change in the queue. */
+function ChangeSender(): null {
+  useSendChanges();
+  return null;
+}
 
 /** Waits for the device's stores, never for the network. */
 function Screens(): ReactElement | null {
@@ -20,6 +28,8 @@ function Screens(): ReactElement | null {
   return (
     <NavigationContainer linking={links} documentTitle={{ formatter: () => t('common.appName') }}>
       <Stack />
+      <ContactSheet />
+      <ChangeSender />
     </NavigationContainer>
   );
 }

@@ -2,10 +2,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { usePushes } from '@/hooks/push/usePushes';
 import { EditProfileScreen } from '@/screens/edit-profile';
+import { JobDetailScreen } from '@/screens/job-detail';
 import { JobsScreen } from '@/screens/jobs';
 import { NotificationsScreen } from '@/screens/notifications';
 import { ProfileSetupScreen } from '@/screens/profile-setup';
 import { SettingsScreen } from '@/screens/settings';
+import { WorkerProfileScreen } from '@/screens/worker-profile';
 import { useSession } from '@/state/session';
 import type { Routes } from './routes';
 
@@ -22,6 +24,8 @@ export function Stack(): ReactElement {
       ) : (
         <>
           <Screen name="Jobs" getComponent={() => JobsScreen} />
+          <Screen name="JobDetail" getComponent={() => JobDetailScreen} />
+          <Screen name="Worker" getComponent={() => WorkerProfileScreen} />
           <Screen name="Notifications" getComponent={() => NotificationsScreen} />
           <Screen name="Settings" getComponent={() => SettingsScreen} />
           <Screen name="EditProfile" getComponent={() => EditProfileScreen} />

@@ -39,8 +39,8 @@ export function settleChanges(answered: QueuedChange[], refusals: RefusedChange[
   }));
 }
 
-export function dismissRefusals(): void {
-  changes.update(({ waiting }) => ({ waiting, refused: [] }));
+export function dismissRefusal(read: RefusedChange): void {
+  changes.update(({ waiting, refused }) => ({ waiting, refused: refused.filter((one) => one !== read) }));
 }
 
 export function retrySending(): void {

@@ -1,3 +1,4 @@
+import type { Outcome } from '@hiring/domain/contact';
 import type { ApplicantView } from '@hiring/domain/schemas/application';
 import type { Contact } from '@hiring/domain/schemas/contact';
 import { create } from 'zustand';
@@ -25,7 +26,7 @@ export type ContactStep =
 
 interface ContactSheet {
   /** The call whose outcome was just given. */
-  answered: Call | null;
+  answered: { call: Call; outcome: Outcome } | null;
   /** Shown in front of `answered`, which comes back when it closes. */
   step: ContactStep | null;
 }

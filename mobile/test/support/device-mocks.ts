@@ -58,6 +58,11 @@ jest.mock('expo-constants', () => {
   };
 });
 
+jest.mock('expo-linking', () => require('./linking-mock').linkingOn(mockDevice));
+jest.mock('expo-haptics', () => ({ selectionAsync: async () => {} }));
+jest.mock('expo-clipboard', () => ({
+  setStringAsync: async (text) => Boolean((mockDevice.clipboard = text)),
+}));
 jest.mock('expo-video', () => require('./video-mock').videoOn(mockDevice));
 jest.mock('expo-notifications', () => require('./push-mock').notificationsOn(mockDevice));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: mockDevice.locale }] }));

@@ -9,6 +9,12 @@ const unboxed = () => ({
   connection: { isConnected: true, isInternetReachable: null },
   connectionListeners: new Set(),
   appStateListeners: new Set(),
+  hasWhatsApp: true,
+  hasDialler: true,
+  /** Some phones throw when asked about a scheme that they cannot open. */
+  throwsOnUnknownScheme: false,
+  openedLinks: [],
+  clipboard: '',
   videoPlayers: [],
   push: pushSystem(),
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChangesNotice } from '@/components/applicants/ChangesNotice';
 import { colors, space, type Color } from '@/constants/tokens';
 import { layout } from './layout';
 import { OfflineBanner } from './OfflineBanner';
@@ -19,7 +20,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The frame of every signed-in screen: safe areas, keyboard, the Offline banner and toasts. */
+/** The frame of every signed-in screen: safe areas, keyboard, the Offline banner, unsaved changes and toasts. */
 export function Screen({
   header,
   footer,
@@ -35,6 +36,7 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: colors[background] }]}>
       <View style={{ paddingTop: top, backgroundColor: colors[headerBackground] }}>{header}</View>
       <OfflineBanner />
+      <ChangesNotice />
       <View style={[layout.fill, !footer && !toEdge && { marginBottom: bottom }]}>
         {children}
         <ToastBar lift={toastLift + (toEdge ? bottom : 0)} />

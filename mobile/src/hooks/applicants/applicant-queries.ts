@@ -8,12 +8,11 @@ import {
   type InfiniteData,
   type QueryClient,
   type UseInfiniteQueryResult,
-  type UseQueryResult,
 } from '@tanstack/react-query';
 import { keys } from '@/hooks/query-keys';
 import { fetchApplicantLanguages, fetchApplicants } from '@/services/applicants.service';
 import { readInTurn } from '@/services/turns';
-import { rosterOf, updateRoster } from './roster';
+import { rosterOf, updateRoster, useRoster } from './roster';
 
 const ARRIVALS_EVERY_MS = 8000;
 const ARRIVALS = 3;
@@ -22,13 +21,17 @@ const FIRST_PAGE_EVERY_MS = 60_000;
 /** Where a page stopped; null at the end of the list. The applicants themselves go to the roster. */
 type PageEnd = { cursor: string; last: Applicant } | null;
 
-export const narrowingOf = ({ q, status, video, language, contact }: Narrowing): Narrowing => ({
+const narrowingOf = ({ q, status, video, language, contact }: Narrowing): Narrowing => ({
   q,
   status,
   video,
   language,
   contact,
 });
+
+export function isNarrowed(view: Narrowing): boolean {
+  return Object.values(narrowingOf(view)).some((value) => value !== undefined);
+}
 
 const countsKey = (jobId: string, view: Narrowing): unknown[] => [
   ...keys.applicantCounts(jobId),
@@ -93,7 +96,6 @@ export function useApplicantCounts(
   watched: boolean,
 ): FilterCounts | undefined {
   const narrowing = narrowingOf(view);
-  const isNarrowed = Object.values(narrowing).some((value) => value !== undefined);
   return useQuery({
     queryKey: countsKey(jobId, view),
     queryFn: ({ client, queryKey }) =>
@@ -110,13 +112,14 @@ export function useApplicantCounts(
     enabled: watched,
     staleTime: ARRIVALS_EVERY_MS,
     refetchInterval: ARRIVALS_EVERY_MS,
-    ...(isNarrowed && { gcTime: 0, meta: { transient: true } }),
+    ...(isNarrowed(view) && { gcTime: 0, meta: { transient: true } }),
   }).data;
 }
 
 /** The languages that a job's applicants speak; offline, those of the applicants on the phone. */
-export function useApplicantLanguages(jobId: string, known: Applicant[]): string[] {
-  const { data }: UseQueryResult<{ items: string[] }> = useQuery({
+export function useApplicantLanguages(jobId: string): string[] {
+  const known = useRoster(jobId);
+  const { data } = useQuery({
     queryKey: [...keys.applicants(jobId), 'languages'],
     queryFn: () => fetchApplicantLanguages(jobId),
   });

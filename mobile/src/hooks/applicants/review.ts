@@ -1,10 +1,12 @@
 import type { Application } from '@hiring/domain/schemas/application';
+import type { Candidate } from '@hiring/domain/schemas/candidate';
 import { decide, type Decision } from '@hiring/domain/status';
 import { selectionAsync } from 'expo-haptics';
+import { useEffect, useRef } from 'react';
 import { textIn } from '@/locales/text';
 import { queueChanges } from '@/state/changes';
 import { appLanguage } from '@/state/preferences';
-import { showToast } from '@/state/toast';
+import { hideToast, showToast } from '@/state/toast';
 
 // What an employer does about an application. Each takes effect at once and reaches the server by the queue.
 
@@ -18,8 +20,17 @@ export type Verdict = Exclude<Decision, 'applied'>;
 const about = ({ application: { id, jobId, workerId }, name }: Reviewed) =>
   ({ applicationId: id, jobId, workerId, name }) as const;
 
-export function markSeen(person: Reviewed): void {
-  queueChanges({ ...about(person), kind: 'seen' });
+export function useMarkSeen(candidate: Candidate | undefined): void {
+  const application = candidate?.application;
+  const name = candidate?.worker.name ?? '';
+  // Once for each opening, so that a mark that the server refuses is not sent for ever.
+  const marked = useRef<string>(null);
+  useEffect(() => {
+    if (!application || application.seenByEmployer || application.status === 'withdrawn') return;
+    if (marked.current === application.id) return;
+    marked.current = application.id;
+    queueChanges({ ...about({ application, name }), kind: 'seen' });
+  }, [application, name]);
 }
 
 export function saveNote(person: Reviewed, note: string): void {
@@ -31,6 +42,8 @@ export function canDecide(application: Application, to: Decision): boolean {
 }
 
 export function queueDecision(person: Reviewed, to: Decision): void {
+  // An earlier Undo would no longer start from the status that it remembers.
+  hideToast();
   queueChanges({ ...about(person), kind: 'decision', from: person.application.status, to });
 }
 

@@ -19,6 +19,8 @@ export function useKnownApplicants(jobId: string): Applicant[] {
 }
 
 export interface Applicants extends OpenList {
+  /** Changes whenever the list starts again. */
+  listKey: string;
   /** Null until something is known, so that a failure never reads as "nobody". */
   counts: FilterCounts | null;
   /** How many rows arrived late and wait at the end of the list, out of order. */
@@ -52,8 +54,9 @@ export function useApplicants(job: Job, view: ApplicantView): Applicants {
     const order = orderedBy(view.sort);
     return loadedTo ? matching.filter((one) => order(one, loadedTo) <= 0) : matching;
   }, [matching, loadedTo, view.sort]);
+  const listKey = JSON.stringify([view, visit.number, job.updatedAt]);
   const { rows, everShown, arrivals } = useSteadyOrder({
-    listKey: JSON.stringify([view, visit.number, job.updatedAt]),
+    listKey,
     settled: !isLoading,
     known,
     matching,
@@ -79,6 +82,7 @@ export function useApplicants(job: Job, view: ApplicantView): Applicants {
 
   return {
     ...list,
+    listKey,
     counts,
     arrivals,
     pages,

@@ -15,7 +15,7 @@ import {
   type QueuedChange,
   type RefusedChange,
 } from '@/state/changes';
-import { currentSession } from '@/state/session';
+import { currentSession, useSession } from '@/state/session';
 import { keepAccepted } from './roster';
 import { candidateQuery } from './useCandidate';
 
@@ -84,7 +84,8 @@ async function sendNext(client: QueryClient, employerId: string): Promise<void> 
 }
 
 /** Sends the account's queue in order. A change leaves it only when the server has accepted or refused it. */
-export function useSendChanges(employerId: string): void {
+export function useSendChanges(): void {
+  const employerId = useSession(({ session }) => session?.employerId);
   const client = useQueryClient();
   const online = useOnline();
   const first = changes.useValue(({ waiting }) => waiting[0]);
@@ -92,7 +93,7 @@ export function useSendChanges(employerId: string): void {
 
   useEffect(() => retrySending, [online]);
   useEffect(() => {
-    if (!first || !online) return;
+    if (!first || !online || !employerId) return;
     const pause = first.kind === 'note' ? TYPING_PAUSE_MS : 0;
     const timer = setTimeout(
       () =>

@@ -14,7 +14,7 @@ export const applicants = {
   },
   emptyHint: {
     all: 'Workers who apply show up here. Meanwhile you can invite workers who fit this job.',
-    new: 'New means you have not opened their profile yet. You have seen everyone.',
+    new: 'New means you have not opened their profile yet.',
     strong: 'Strong Match means a score of 80% or more: they have the skill and live in or near your city.',
     recommended: 'Recommended means you invited them, or they were in your Smart Matches when they applied.',
     narrowed: 'Try another word, or clear the search and choices.',
@@ -50,6 +50,7 @@ export const applicants = {
   moreOffline_one: '{{count}} more will load when you are back online.',
   moreOffline_other: '{{count}} more will load when you are back online.',
   selectSeveral: 'Select several',
+  stopSelecting: 'Stop selecting',
   selected_one: '{{count}} selected',
   selected_other: '{{count}} selected',
   selectShown: 'Select all {{total}}',
@@ -98,9 +99,6 @@ export const applicants = {
   unchanged_one: '{{count}} already decided',
   unchanged_other: '{{count}} already decided',
   moveBack: { applied: 'Back to review', shortlisted: 'Back to shortlist' },
-  hiredOf: '{{hired}} of {{headcount}} hired',
-  allHired: 'You have hired everyone you need.',
-  markFilled: 'Mark filled',
   refused: {
     decision: 'Your decision on {{name}} was not saved. {{reason}}',
     note: 'Your note on {{name}} was not saved. {{reason}}',

@@ -16,7 +16,7 @@ export const applicants: typeof en.applicants = {
   },
   emptyHint: {
     all: 'आवेदन करने वाले यहाँ दिखेंगे। तब तक आप इस काम के लायक लोगों को बुला सकते हैं।',
-    new: 'नए यानी जिनकी प्रोफ़ाइल आपने अभी नहीं खोली। आप सबको देख चुके हैं।',
+    new: 'नए यानी जिनकी प्रोफ़ाइल आपने अभी नहीं खोली।',
     strong: 'बढ़िया मैच यानी 80% या ज़्यादा: उन्हें काम आता है और वे आपके शहर में या पास रहते हैं।',
     recommended: 'सुझाए गए यानी जिन्हें आपने बुलाया, या जो आवेदन के समय आपके स्मार्ट मैच में थे।',
     narrowed: 'कोई और शब्द लिखें, या खोज और चुनाव हटा दें।',
@@ -52,6 +52,7 @@ export const applicants: typeof en.applicants = {
   moreOffline_one: 'इंटरनेट आने पर {{count}} और दिखेगा।',
   moreOffline_other: 'इंटरनेट आने पर {{count}} और दिखेंगे।',
   selectSeveral: 'कई लोग चुनें',
+  stopSelecting: 'चुनना बंद करें',
   selected_one: '{{count}} चुना',
   selected_other: '{{count}} चुने',
   selectShown: 'सभी {{total}} चुनें',
@@ -100,9 +101,6 @@ export const applicants: typeof en.applicants = {
   unchanged_one: '{{count}} पर पहले ही फ़ैसला हो चुका है',
   unchanged_other: '{{count}} पर पहले ही फ़ैसला हो चुका है',
   moveBack: { applied: 'फ़ैसला वापस लें', shortlisted: 'वापस शॉर्टलिस्ट में' },
-  hiredOf: '{{headcount}} में से {{hired}} रखे',
-  allHired: 'जितने लोग चाहिए थे, आपने रख लिए।',
-  markFilled: 'भर्ती पूरी हुई',
   refused: {
     decision: '{{name}} पर आपका फ़ैसला सेव नहीं हुआ। {{reason}}',
     note: '{{name}} पर आपका नोट सेव नहीं हुआ। {{reason}}',

@@ -1,0 +1,54 @@
+import { isInFilter } from '@hiring/domain/applicant-view';
+import type { Applicant } from '@hiring/domain/schemas/application';
+import type { Job } from '@hiring/domain/schemas/job';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ContactButtons } from '@/components/contact/ContactButtons';
+import { LastContact } from '@/components/contact/LastContact';
+import { ApplicationBadge } from '@/components/worker/ApplicationBadge';
+import { WorkerCard } from '@/components/worker/WorkerCard';
+import { space } from '@/constants/tokens';
+
+interface Props {
+  job: Job;
+  applicant: Applicant;
+  /** Given only while several are being selected. */
+  checked: boolean | undefined;
+  onPress: (applicant: Applicant) => void;
+}
+
+function Row({ job, applicant, checked, onPress }: Props): ReactElement {
+  const { worker, matchScore, status } = applicant;
+  return (
+    <View style={styles.row}>
+      <WorkerCard
+        job={job}
+        worker={worker}
+        score={matchScore}
+        reach={applicant}
+        isNew={isInFilter(applicant, 'new')}
+        checked={checked}
+        onPress={() => onPress(applicant)}
+        badges={
+          <>
+            <ApplicationBadge status={status} />
+            <LastContact applicant={applicant} />
+          </>
+        }
+        actions={<ContactButtons job={job} worker={worker} />}
+      />
+    </View>
+  );
+}
+
+// A job's counts change with every decision, and a row shows none of them.
+export const ApplicantRow = memo(
+  Row,
+  (a, b) =>
+    a.applicant === b.applicant &&
+    a.checked === b.checked &&
+    a.onPress === b.onPress &&
+    a.job.updatedAt === b.job.updatedAt,
+);
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: space.lg, paddingBottom: space.md } });

@@ -1,0 +1,62 @@
+import type { Candidate } from '@hiring/domain/schemas/candidate';
+import type { Job } from '@hiring/domain/schemas/job';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CallButton, WhatsAppButton } from '@/components/contact/ReachButtons';
+import { InviteButton } from '@/components/matches/InviteButton';
+import { layout } from '@/components/ui/layout';
+import { space } from '@/constants/tokens';
+import { decideWithUndo, queueDecision, type Verdict } from '@/hooks/applicants/review';
+import { useContact } from '@/hooks/contact/useContact';
+import { useText } from '@/hooks/useText';
+import { ApplicationBadge } from './ApplicationBadge';
+import { DecisionButtons } from './DecisionButtons';
+
+interface Props {
+  job: Job;
+  candidate: Candidate;
+  onDecided: () => void;
+  onUndone: () => void;
+}
+
+/** The foot of a profile: decide or invite, and get in touch. */
+export function WorkerActions({ job, candidate, onDecided, onUndone }: Props): ReactElement {
+  const t = useText();
+  const { call, whatsApp } = useContact();
+  const { worker, application, invited } = candidate;
+  const { phone } = worker;
+  const name = worker.erased ? t('applicants.erasedName') : worker.name;
+  const person = { jobId: job.id, workerId: worker.id, name };
+  // An erased worker can be cleared away, but not taken on.
+  const verdicts: Verdict[] = worker.erased ? ['rejected'] : ['rejected', 'shortlisted', 'hired'];
+
+  return (
+    <>
+      {!application && <InviteButton compact job={job} workerId={worker.id} invited={invited} />}
+      {application?.status === 'withdrawn' && (
+        <View style={layout.row}>
+          <ApplicationBadge status="withdrawn" />
+        </View>
+      )}
+      {application && application.status !== 'withdrawn' && (
+        <DecisionButtons
+          application={application}
+          verdicts={verdicts}
+          onDecide={(to) => {
+            decideWithUndo([{ application, name }], to, onUndone);
+            onDecided();
+          }}
+          onTakeBack={(to) => queueDecision({ application, name }, to)}
+        />
+      )}
+      {phone && (
+        <View style={layout.wrap}>
+          <CallButton onPress={() => void call(person, phone)} style={styles.half} />
+          <WhatsAppButton onPress={() => void whatsApp(job, person, phone)} style={styles.half} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '48%', paddingHorizontal: space.sm } });

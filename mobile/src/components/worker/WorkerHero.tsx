@@ -1,0 +1,60 @@
+import { convertPay } from '@hiring/domain/pay';
+import type { Job } from '@hiring/domain/schemas/job';
+import type { Worker } from '@hiring/domain/schemas/worker';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { layout } from '@/components/ui/layout';
+import { Money } from '@/components/ui/Money';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/tokens';
+import { useFormat } from '@/hooks/useFormat';
+import { useText } from '@/hooks/useText';
+import { Avatar } from './Avatar';
+
+export function WorkerHero({ job, worker }: { job: Job; worker: Worker }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const { name, expectedPay, expectedPayUnit, experienceYears, languages } = worker;
+  const skills = [...worker.skills].sort((a, b) => Number(b === job.category) - Number(a === job.category));
+  const facts = [
+    format.place(worker),
+    t('applicants.years', { count: experienceYears }),
+    languages.join(', '),
+  ];
+  return (
+    <View style={layout.hero}>
+      <View style={[layout.row, styles.person]}>
+        <Avatar large name={name} />
+        <View style={layout.fill}>
+          <Text role="heading" variant="display" color="onNavy">
+            {name}
+          </Text>
+          {facts.filter(Boolean).map((fact) => (
+            <Text key={fact} variant="small" color="onNavySoft">
+              {fact}
+            </Text>
+          ))}
+        </View>
+      </View>
+      <View style={layout.wrap}>
+        {skills.map((skill) => (
+          <Badge key={skill} label={format.role(skill)} />
+        ))}
+        <View style={styles.pay}>
+          <Money paise={convertPay(expectedPay, expectedPayUnit, job.payUnit)} unit={job.payUnit} />
+          {expectedPayUnit !== job.payUnit && (
+            <Text variant="small" color="onNavySoft">
+              {t('applicants.asked', { pay: format.pay(expectedPay, expectedPayUnit) })}
+            </Text>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: { gap: space.md },
+  pay: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
+});
