@@ -106,7 +106,8 @@ export function useApplicantCounts(
         const arrived = before ? page.counts.all - before.all : 0;
         if (arrived > ARRIVALS)
           page = await fetchApplicants(jobId, { ...newest, limit: Math.min(arrived, LIMITS.page) });
-        updateRoster(client, jobId, page.items);
+        // Ahead of the first page, these few would show at the top and then jump away.
+        if (before) updateRoster(client, jobId, page.items);
         return page.counts;
       }),
     enabled: watched,

@@ -16,15 +16,28 @@ interface Input {
 interface Places {
   listKey: string;
   ids: Set<string>;
-  /** Those who belong higher up than the place they were given. */
+  /** When the latest applicant whom the list started with had applied. */
+  since: string;
+  /** Those who applied later, and belong higher up than the place they were given. */
   late: string[];
+}
+
+function noPlaces(listKey: string, known: Applicant[]): Places {
+  const since =
+    known
+      .map(({ appliedAt }) => appliedAt ?? '')
+      .sort()
+      .at(-1) ?? '';
+  return { listKey, ids: new Set(), since, late: [] };
 }
 
 function withNewcomers(places: Places, loaded: Applicant[]): Places {
   const isNewcomer = ({ id }: Applicant): boolean => !places.ids.has(id);
   if (!loaded.some(isNewcomer)) return places;
   const lastPlaced = loaded.map(isNewcomer).lastIndexOf(false);
-  const late = loaded.filter((one, index) => index < lastPlaced && isNewcomer(one));
+  const late = loaded.filter(
+    (one, index) => index < lastPlaced && isNewcomer(one) && (one.appliedAt ?? '') > places.since,
+  );
   return {
     ...places,
     ids: new Set([...places.ids, ...loaded.map(({ id }) => id)]),
@@ -40,8 +53,7 @@ export function useSteadyOrder({ listKey, settled, known, matching, loaded }: In
 } {
   const [kept, keep] = useState<Places | null>(null);
   const current = kept?.listKey === listKey ? kept : null;
-  const places =
-    (current ?? settled) ? withNewcomers(current ?? { listKey, ids: new Set(), late: [] }, loaded) : null;
+  const places = (current ?? settled) ? withNewcomers(current ?? noPlaces(listKey, known), loaded) : null;
   if (places !== kept) keep(places);
 
   return useMemo(() => {

@@ -1,7 +1,10 @@
+import type { Applicant } from '@hiring/domain/schemas/application';
 import { useEffect, useState } from 'react';
 import { useOpenList } from '@/state/open-list';
 
 const LOAD_AHEAD = 10;
+
+const idsOf = (applicants: Applicant[] = []): string[] => applicants.map(({ workerId }) => workerId);
 
 export interface Trail {
   position: number;
@@ -16,11 +19,14 @@ export interface Trail {
  */
 export function useTrail(jobId: string, workerId: string): Trail | null {
   const list = useOpenList((open) => (open.list?.jobId === jobId ? open.list : null));
-  const [kept, keep] = useState<string[]>([]);
-  const met = new Set([...kept, ...(list?.rows.map((row) => row.workerId) ?? [])]);
-  const ids = met.size > kept.length ? [...met] : kept;
-  if (ids !== kept) keep(ids);
+  const [kept, keep] = useState({ met: new Set<string>(), opened: new Set<string>() });
+  const met = new Set([...kept.met, ...idsOf(list?.rows)]);
+  const opened = met.has(workerId) ? new Set([...kept.opened, workerId]) : kept.opened;
+  if (met.size > kept.met.size || opened.size > kept.opened.size) keep({ met, opened });
 
+  // Someone who was opened before the first page came may have left the list without ever having a place.
+  const placed = idsOf(list?.everShown).filter((id) => met.has(id));
+  const ids = [...[...opened].filter((id) => !placed.includes(id)), ...placed];
   const index = ids.indexOf(workerId);
   const loadMore = index >= 0 && ids.length - index <= LOAD_AHEAD ? list?.loadMore : null;
   useEffect(() => loadMore?.(), [loadMore, index, ids.length]);

@@ -1,0 +1,96 @@
+import { createRequire } from 'node:module';
+import { button, expect, openAs, test } from '../support/app';
+import { catchLinks } from '../support/contact';
+import { inspect } from '../support/inspect';
+
+// The app's folder is CommonJS.
+const load = createRequire(import.meta.url);
+const LANGUAGES = {
+  en: load('../../mobile/src/locales/en/index.ts').en,
+  hi: load('../../mobile/src/locales/hi/index.ts').hi,
+};
+
+const WORKERS = [
+  {
+    name: 'Ravi Kumar',
+    locality: 'Sector 62',
+    skills: ['helper', 'cooking'],
+    experienceYears: 6,
+    videoUrl: 'https://videos.invalid/a.mp4',
+  },
+  {
+    name: 'Sunita Devi',
+    skills: ['cooking', 'cleaning'],
+    experienceYears: 9,
+    expectedPay: 900_00,
+    languages: ['Hindi', 'Bhojpuri'],
+    videoUrl: 'https://videos.invalid/b.mp4',
+    videoDurationSec: 32,
+  },
+  {
+    name: 'Imran Ali',
+    cityId: 'ghaziabad',
+    locality: '',
+    lat: 28.66,
+    lng: 77.43,
+    expectedPay: 22_000_00,
+    expectedPayUnit: 'month',
+  },
+  { name: 'Venkatalakshmi Subramaniam Iyer', skills: ['security_guard', 'driver'], experienceYears: 1 },
+];
+
+for (const [language, { applicants, contact, common }] of Object.entries(LANGUAGES)) {
+  test.describe(language, () => {
+    test.use({ locale: `${language}-IN` });
+
+    test('the applicant list, the profile and the contact sheets', async ({ page, server }) => {
+      const look = (name) => inspect(page, `${name}.${language}`);
+      const tap = (name) => button(page, name).click();
+      await catchLinks(page);
+      const employer = await server.signIn();
+      const job = await employer.postJob({ headcount: 1 });
+      await openAs(page, server, employer, `jobs/${job.id}`);
+      await expect(page.getByText(applicants.emptyTitle.all)).toBeVisible();
+      await look('applicants-empty');
+
+      const workers = [];
+      for (const overrides of WORKERS) {
+        workers.push(await server.addWorker(overrides));
+        await server.apply(job.id, workers.at(-1).id);
+      }
+      await server.withdraw(job.id, workers[3].id);
+      await page.reload();
+      await tap(contact.callName.replace('{{name}}', 'Sunita Devi'));
+      await look('call-question');
+      await tap(contact.outcome.interested);
+      await look('call-next');
+      await tap(contact.changeAnswer);
+      await tap(contact.outcome.no_answer);
+      await tap(contact.done);
+
+      await page.getByRole('button', { name: /^Sunita Devi,/ }).click();
+      await look('worker-profile');
+      await tap(contact.chooseMessage);
+      await look('whatsapp-message');
+      await tap(common.dismiss);
+      await tap(applicants.decide.hired);
+      await tap(applicants.addNote);
+      await look('worker-profile-hired');
+      await tap(common.undo);
+      await tap(common.back);
+      await look('applicants');
+
+      await tap(applicants.sortAndNarrow);
+      await page.getByRole('checkbox', { name: applicants.status.applied }).click();
+      await look('applicants-narrow');
+      await tap(common.dismiss);
+      await tap(applicants.selectSeveral);
+      await page.getByRole('checkbox', { name: /^Ravi Kumar,/ }).click();
+      await look('applicants-select');
+
+      await page.goto(`${server.url}/app/jobs/${job.id}/workers/${workers[3].id}`);
+      await expect(page.getByText(contact.withheld.withdrawn)).toBeVisible();
+      await look('worker-profile-withdrawn');
+    });
+  });
+}
