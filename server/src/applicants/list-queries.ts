@@ -3,6 +3,7 @@ import type { ApplicantsPage, ApplicantsQuery } from '@hiring/domain/schemas/app
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { lastContact, lastOutcome } from '../contacts/queries';
 import { preparedOnce, type Database } from '../db/database';
+import { jsonRow } from '../db/json-row';
 import { readCursor, toPage } from '../db/paging';
 import { applications } from '../db/schema/applications';
 import { jobs } from '../db/schema/jobs';
@@ -41,10 +42,12 @@ function rowsQuery(db: Database, { filter, sort, isLaterPage }: Shape, narrowing
   const cursor = Object.keys(key).map((part) => sql.placeholder(part));
   return db
     .select({
-      application: getTableColumns(applications),
-      worker: workerColumns,
-      lastContact,
-      lastOutcome,
+      applicant: jsonRow({
+        ...getTableColumns(applications),
+        worker: jsonRow(workerColumns),
+        lastContact,
+        lastOutcome,
+      }),
       sortValue: SORT_VALUES[sort] ?? sql<number>`0`,
     })
     .from(applications)
@@ -89,22 +92,21 @@ export async function listApplicants(
   const { cityId, counts } = found(await summary.execute(values));
   const rows = await (narrowing ? rowsQuery(db, shape, narrowing) : plainRows(db, shape)).execute(values);
 
-  const { items, nextCursor } = toPage(rows, limit, ({ application, sortValue }) => [
+  const { items, nextCursor } = toPage(rows, limit, ({ applicant, sortValue }) => [
     sort,
-    application.status !== 'withdrawn',
+    applicant.status !== 'withdrawn',
     sortValue,
-    application.appliedAt,
-    application.id,
+    applicant.appliedAt,
+    applicant.id,
   ]);
   return {
-    items: items.map(({ application, worker, lastContact, lastOutcome }) => ({
-      ...application,
-      ...shownReach(cityId, worker),
-      jobId: job.jobId,
-      worker: shownWorker(worker, application.status !== 'withdrawn'),
-      lastContact,
-      lastOutcome,
-    })),
+    // Filled in where they are: copying fifty wide objects shows in a profile.
+    items: items.map(({ applicant }) =>
+      Object.assign(applicant, shownReach(cityId, applicant.worker), {
+        jobId: job.jobId,
+        worker: shownWorker(applicant.worker, applicant.status !== 'withdrawn'),
+      }),
+    ),
     nextCursor,
     counts,
   };

@@ -1,8 +1,9 @@
 import { LIMITS } from '@hiring/domain/limits';
 import type { Inbox, ListedJobsPage, ListedJobsQuery } from '@hiring/domain/schemas/companion';
 import { and, desc, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../db/database';
-import { newestFirst, readCursor, toPage } from '../db/paging';
+import { preparedOnce, type Database } from '../db/database';
+import { jsonRow } from '../db/json-row';
+import { NEWEST, newestFirst, readCursor, toPage } from '../db/paging';
 import { applications } from '../db/schema/applications';
 import { employers } from '../db/schema/employers';
 import { jobs } from '../db/schema/jobs';
@@ -10,26 +11,43 @@ import { videoRequests } from '../db/schema/video-requests';
 import { workers } from '../db/schema/workers';
 import { found } from '../refused';
 
+const value = sql.placeholder;
 const poster = { employerName: employers.name, businessName: employers.businessName };
 const listedJob = { ...getTableColumns(jobs), ...poster };
 const isActive = sql`${jobs.status} = 'active'`;
 
-export async function listActiveJobs(db: Database, query: ListedJobsQuery): Promise<ListedJobsPage> {
-  const after = readCursor(query.cursor, newestFirst);
-  const rows = await db
-    .select(listedJob)
-    .from(jobs)
-    .innerJoin(employers, eq(employers.id, jobs.employerId))
-    .where(
-      and(
-        isActive,
-        query.cityId === undefined ? undefined : eq(jobs.cityId, query.cityId),
-        after && sql`(${jobs.createdAt}, ${jobs.id}) < (${after[0]}::timestamptz, ${after[1]}::uuid)`,
-      ),
-    )
-    .orderBy(desc(jobs.createdAt), desc(jobs.id))
-    .limit(query.limit + 1);
-  return toPage(rows, query.limit, ({ createdAt, id }) => [createdAt, id]);
+const activeJobs = (name: string, condition?: SQL) =>
+  preparedOnce((db) =>
+    db
+      .select({ job: jsonRow(listedJob) })
+      .from(jobs)
+      .innerJoin(employers, eq(employers.id, jobs.employerId))
+      .where(
+        and(
+          isActive,
+          condition,
+          sql`(${jobs.createdAt}, ${jobs.id}) < (${value('createdAt')}, ${value('id')})`,
+        ),
+      )
+      .orderBy(desc(jobs.createdAt), desc(jobs.id))
+      .limit(value('limit'))
+      .prepare(name),
+  );
+const activeAnywhere = activeJobs('active_jobs');
+const activeInCity = activeJobs('active_jobs_in_city', eq(jobs.cityId, value('cityId')));
+
+export async function listActiveJobs(
+  db: Database,
+  { cityId, cursor, limit }: ListedJobsQuery,
+): Promise<ListedJobsPage> {
+  const [createdAt, id] = readCursor(cursor, newestFirst) ?? NEWEST;
+  const query = cityId === undefined ? activeAnywhere : activeInCity;
+  const rows = await query(db).execute({ cityId, createdAt, id, limit: limit + 1 });
+  return toPage(
+    rows.map(({ job }) => job),
+    limit,
+    (job) => [job.createdAt, job.id],
+  );
 }
 
 async function applicationsWhere(db: Database, workerId: string, kind: SQL): Promise<Inbox['applications']> {

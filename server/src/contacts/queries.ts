@@ -4,6 +4,7 @@ import type { Contact, ContactRecord } from '@hiring/domain/schemas/contact';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { JobAndWorker } from '../candidates/queries';
 import { preparedOnce, type Database } from '../db/database';
+import { jsonRow } from '../db/json-row';
 import { applications } from '../db/schema/applications';
 import { contacts } from '../db/schema/contacts';
 import { found } from '../refused';
@@ -14,9 +15,9 @@ const latest = (what: SQL, condition = sql`true`): SQL =>
     order by ${contacts.at} desc, ${contacts.id} desc limit 1)`;
 
 /** For a query over applications: the last attempt to reach that applicant, and the last outcome on record. */
-export const lastContact: SQL<Contact | null> = latest(
-  sql`json_build_object('id', ${contacts.id}, 'channel', ${contacts.channel}, 'at', ${contacts.at}, 'outcome', ${contacts.outcome})`,
-).mapWith((contact: Contact) => ({ ...contact, at: new Date(contact.at).toISOString() }));
+export const lastContact = latest(
+  jsonRow({ id: contacts.id, channel: contacts.channel, at: contacts.at, outcome: contacts.outcome }),
+) as SQL<Contact | null>;
 export const lastOutcome = latest(
   sql`${contacts.outcome}`,
   sql`${contacts.outcome} is not null`,

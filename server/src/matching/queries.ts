@@ -5,6 +5,7 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import { workerColumns } from '../applicants/worker-view';
 import { inTransaction, onlyRow, preparedOnce, type Database } from '../db/database';
+import { jsonRow } from '../db/json-row';
 import { cursorPart, readCursor, toPage } from '../db/paging';
 import { applications } from '../db/schema/applications';
 import { matches } from '../db/schema/matches';
@@ -19,14 +20,16 @@ const listPlace = z.tuple([cursorPart.int, cursorPart.int, cursorPart.int, curso
 const matchesOfJob = preparedOnce((db) =>
   db
     .select({
-      id: matches.id,
-      jobId: matches.jobId,
-      workerId: matches.workerId,
-      ...ratingColumns,
-      dismissed: matches.dismissed,
-      createdAt: matches.createdAt,
-      invited: isInvited,
-      worker: workerColumns,
+      match: jsonRow({
+        id: matches.id,
+        jobId: matches.jobId,
+        workerId: matches.workerId,
+        ...ratingColumns,
+        dismissed: matches.dismissed,
+        createdAt: matches.createdAt,
+        invited: isInvited,
+        worker: jsonRow(workerColumns),
+      }),
     })
     .from(matches)
     .innerJoin(workers, eq(workers.id, matches.workerId))
@@ -40,7 +43,8 @@ const matchesOfJob = preparedOnce((db) =>
 export async function listMatches(db: Database, job: OwnJob, page: PageQuery): Promise<MatchesPage> {
   const after = readCursor(page.cursor, listPlace);
   await findOwnJob(db, job);
-  const list = inListOrder(await matchesOfJob(db).execute({ jobId: job.jobId }));
+  const rows = await matchesOfJob(db).execute({ jobId: job.jobId });
+  const list = inListOrder(rows.map(({ match }) => match));
   const rest = after ? list.filter((match) => comparePlaces(placeOf(match), after) > 0) : list;
   return toPage(rest, page.limit, placeOf);
 }

@@ -11,9 +11,9 @@ export interface Rating extends Reach {
 export type RatedWorker = Ask & Point;
 
 export function rate(job: Offer, worker: RatedWorker): Rating {
-  const reach = reachOf(job.cityId, worker);
+  const { near, distanceKm } = reachOf(job.cityId, worker);
   const gap = monthlyPay(worker.expectedPay, worker.expectedPayUnit) - monthlyPay(job.payAmount, job.payUnit);
-  return { ...reach, score: fitOf(job, worker, reach.near).score, payGap: Math.abs(gap) };
+  return { near, distanceKm, score: fitOf(job, worker, near).score, payGap: Math.abs(gap) };
 }
 
 const TOP_SCORE = 100;

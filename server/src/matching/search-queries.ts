@@ -1,9 +1,11 @@
 import { LIMITS } from '@hiring/domain/limits';
 import { POINTS, type Offer } from '@hiring/domain/match-score';
 import { monthlyPay } from '@hiring/domain/pay';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { workers } from '../db/schema/workers';
+import { jsonRow } from '../db/json-row';
+import { statement, type Statement } from '../db/statement';
 import { cityIdsAround } from './geography';
 import type { RatedWorker } from './ranks';
 
@@ -60,11 +62,21 @@ const farTier = (affordable: boolean): SQL => sql`
   cross join lateral ${tier(sql`city.id`, true, affordable)} tier
   order by city.place, gap, worker_id`;
 
+function search(name: string, tiers: SQL): Statement<{ worker: FoundWorker }> {
+  return statement(
+    name,
+    sql`
+    with ${taken}
+    select ${jsonRow({ id: workers.id, ...ratedColumns })} as worker
+    from workers where id = any(array(${tiers} limit ${value('places')}))`,
+  );
+}
+
 /** Best first. By the time a far search runs, every near worker is taken or found. */
 const SEARCHES = [
-  { name: 'near_workers', tiers: nearTiers },
-  { name: 'far_affordable_workers', tiers: farTier(true) },
-  { name: 'far_dearer_workers', tiers: farTier(false) },
+  search('near_workers', nearTiers),
+  search('far_affordable_workers', farTier(true)),
+  search('far_dearer_workers', farTier(false)),
 ];
 
 /**
@@ -73,24 +85,18 @@ const SEARCHES = [
  */
 export async function findBestWorkers(db: Database, job: MatchedJob, places: number): Promise<FoundWorker[]> {
   const found: FoundWorker[] = [];
-  for (const { name, tiers } of SEARCHES) {
+  for (const next of SEARCHES) {
     if (found.length >= places) break;
-    const best = sql`(with ${taken} ${tiers} limit ${value('places')}) best`;
-    const rows = await db
-      .select({ id: workers.id, ...ratedColumns })
-      .from(workers)
-      .innerJoin(best, eq(workers.id, sql`best.worker_id`))
-      .prepare(name)
-      .execute({
-        jobId: job.id,
-        skill: job.category,
-        cityId: job.cityId,
-        offer: monthlyPay(job.payAmount, job.payUnit),
-        around: cityIdsAround(job.cityId),
-        found: found.map(({ id }) => id),
-        places: places - found.length,
-      });
-    found.push(...rows);
+    const rows = await next(db, {
+      jobId: job.id,
+      skill: job.category,
+      cityId: job.cityId,
+      offer: monthlyPay(job.payAmount, job.payUnit),
+      around: cityIdsAround(job.cityId),
+      found: found.map(({ id }) => id),
+      places: places - found.length,
+    });
+    found.push(...rows.map(({ worker }) => worker));
   }
   return found;
 }
