@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { JobGone } from '@/components/applicants/JobGone';
 import { JobTabBar } from '@/components/applicants/JobTabBar';
 import { ShareJobButton } from '@/components/jobs/ShareJobButton';
+import { PushOffer } from '@/components/notifications/PushOffer';
 import { Header } from '@/components/ui/Header';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
@@ -45,6 +46,7 @@ export function JobDetailScreen({ route, navigation }: ScreenProps<'JobDetail'>)
         />
       }
     >
+      <PushOffer />
       <Tabs.Navigator
         key={job.id}
         backBehavior="none"

@@ -34,5 +34,5 @@ export function PushOffer(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  offer: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.tint },
+  offer: { margin: space.sm, padding: space.md, borderRadius: radius.md, backgroundColor: colors.tint },
 });
