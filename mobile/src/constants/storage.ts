@@ -6,6 +6,7 @@ export const stored = {
   session: { name: 'hiring.session', version: 1 },
   leaving: { name: 'hiring.leaving', version: 1 },
   preferences: { name: 'hiring.preferences', version: 1 },
+  drafts: { name: 'hiring.drafts', version: 1 },
   cache: { name: 'hiring.cache', version: 1 },
   changes: { name: 'hiring.changes', version: 1 },
   unansweredCall: { name: 'hiring.unanswered-call', version: 1 },

@@ -10,6 +10,8 @@ export const keys = {
   applicantCounts: (jobId: string) => ['job', jobId, 'applicants', 'counts'],
   matches: (jobId: string) => ['job', jobId, 'matches'],
   candidate: (jobId: string, workerId: string) => ['job', jobId, 'candidate', workerId],
+  payAsks: (category: string | null, cityId: string) => ['pay-asks', category, cityId],
+  localities: (cityId: string, search: string) => ['localities', cityId, search],
   notifications: ['notifications'],
   notificationList: ['notifications', 'list'],
   unreadCount: ['notifications', 'unread'],

@@ -1,6 +1,8 @@
 import type { Language } from '@hiring/domain/language';
+import { formatRupees, type PayUnit } from '@hiring/domain/pay';
+import { payPerShift } from '@hiring/domain/pay-advice';
 import type { JobFields } from '@hiring/domain/schemas/job-fields';
-import { endsNextDay, type Shift } from '@hiring/domain/shift';
+import { endsNextDay, shiftMinutes, type Shift } from '@hiring/domain/shift';
 import { formatIn, type Format } from './format';
 import { textIn, type Translate } from './text';
 
@@ -38,6 +40,27 @@ export class JobText {
   hours(shift: Shift): string {
     const hours = this.format.hours(shift);
     return endsNextDay(shift) ? this.t('jobs.nextDay', { hours }) : hours;
+  }
+
+  /** `8 h`, `7 h 30 min` */
+  length(shift: Shift): string {
+    const minutes = shiftMinutes(shift);
+    const counts = [
+      ['hours', Math.floor(minutes / 60)],
+      ['minutes', minutes % 60],
+    ] as const;
+    return counts
+      .filter(([, count]) => count > 0)
+      .map(([unit, count]) => this.t(`jobForm.length.${unit}`, { count }))
+      .join(' ');
+  }
+
+  /** `₹960 for a shift of 8 h` */
+  perShift(paise: number, unit: PayUnit, shift: Shift & { days: number[] }): string | null {
+    const amount = payPerShift(paise, unit, shift);
+    if (amount === null) return null;
+    const parts = { amount: formatRupees(amount), length: this.length(shift) };
+    return this.t(unit === 'month' ? 'jobForm.aboutPerShift' : 'jobForm.perShift', parts);
   }
 
   message(job: JobFields): string {

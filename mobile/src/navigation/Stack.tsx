@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { usePushes } from '@/hooks/push/usePushes';
 import { EditProfileScreen } from '@/screens/edit-profile';
 import { JobDetailScreen } from '@/screens/job-detail';
+import { JobFormScreen } from '@/screens/job-form';
 import { JobsScreen } from '@/screens/jobs';
 import { NotificationsScreen } from '@/screens/notifications';
 import { ProfileSetupScreen } from '@/screens/profile-setup';
@@ -24,6 +25,7 @@ export function Stack(): ReactElement {
       ) : (
         <>
           <Screen name="Jobs" getComponent={() => JobsScreen} />
+          <Screen name="JobForm" getComponent={() => JobFormScreen} />
           <Screen name="JobDetail" getComponent={() => JobDetailScreen} />
           <Screen name="Worker" getComponent={() => WorkerProfileScreen} />
           <Screen name="Notifications" getComponent={() => NotificationsScreen} />

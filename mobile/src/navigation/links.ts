@@ -12,6 +12,10 @@ export const links: LinkingOptions<Routes> = {
     screens: {
       ProfileSetup: 'welcome',
       Jobs: '',
+      JobForm: {
+        path: 'post/:jobId/:source',
+        screens: { Role: 'role', Schedule: 'schedule', Location: 'location', Change: 'change/:field' },
+      },
       JobDetail: { path: 'jobs/:jobId', screens: { Applicants: '', Matches: 'matches' } },
       Worker: 'jobs/:jobId/workers/:workerId',
       Notifications: 'notifications',

@@ -1,5 +1,6 @@
 import type { Job, JobChange, JobsPage } from '@hiring/domain/schemas/job';
 import type { JobFields } from '@hiring/domain/schemas/job-fields';
+import { isSameJob } from '@hiring/domain/schemas/job-form';
 import type { JobStatus } from '@hiring/domain/status';
 import { request } from './http';
 
@@ -23,6 +24,8 @@ export function deleteServerDraft(jobId: string): Promise<void> {
 
 /** Safe to repeat after any failure: the id is the device's, so every try concerns the same job. */
 export async function publishJob(jobId: string, fields: JobFields): Promise<Job> {
-  await request('POST', '/jobs', { body: { ...fields, id: jobId } });
-  return request('POST', `${pathOf(jobId)}/publish`);
+  const job = await request<Job>('POST', '/jobs', { body: { ...fields, id: jobId } });
+  if (job.status === 'draft') return request('POST', `${pathOf(jobId)}/publish`);
+  // An earlier try got through unheard, and the form may have changed since.
+  return isSameJob(job, fields) ? job : changeJob(jobId, fields);
 }

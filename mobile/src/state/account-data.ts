@@ -1,9 +1,10 @@
 import type { AccountStore } from './account-store';
+import { drafts } from './drafts';
 import { changes } from './changes';
 import { unansweredCall } from './contact';
 
 /** Every store that holds an account's data. Signed-in screens wait for all of them. */
-const stores: Pick<AccountStore<unknown>, 'loaded' | 'forget'>[] = [changes, unansweredCall];
+const stores: Pick<AccountStore<unknown>, 'loaded' | 'forget'>[] = [drafts, changes, unansweredCall];
 
 export const accountDataLoaded = Promise.all(stores.map((store) => store.loaded));
 

@@ -16,7 +16,7 @@ export function Chip({ label, checked, style, ...props }: Props): ReactElement {
       role={checked === undefined ? 'button' : 'radio'}
       aria-checked={checked}
       {...props}
-      style={[styles.chip, checked && styles.checked, style]}
+      style={[chipStyles.chip, checked && chipStyles.checked, style]}
     >
       <Text variant="control" color={checked ? 'onNavy' : 'dark'} centered>
         {label}
@@ -25,7 +25,7 @@ export function Chip({ label, checked, style, ...props }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+export const chipStyles = StyleSheet.create({
   chip: {
     justifyContent: 'center',
     maxWidth: '100%',

@@ -3,6 +3,7 @@ import { applicants } from './applicants';
 import { common } from './common';
 import { contact } from './contact';
 import { format } from './format';
+import { jobForm } from './jobForm';
 import { jobs } from './jobs';
 import { matches } from './matches';
 import { video } from './video';
@@ -16,6 +17,7 @@ export const en = {
   applicants,
   contact,
   jobs,
+  jobForm,
   matches,
   video,
   notifications,

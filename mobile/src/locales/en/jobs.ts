@@ -27,6 +27,7 @@ export const jobs = {
   matches_other: '{{count}} workers match',
   noMatches: 'No workers match yet',
   untitled: 'Untitled job',
+  savedAt: 'Saved {{moment}}',
   deleteDraft: 'Delete draft: {{title}}',
   deleteTitle: 'Delete this draft?',
   deleteMessage: '“{{title}}” will be gone for good.',

@@ -4,6 +4,7 @@ import { applicants } from './applicants';
 import { common } from './common';
 import { contact } from './contact';
 import { format } from './format';
+import { jobForm } from './jobForm';
 import { jobs } from './jobs';
 import { matches } from './matches';
 import { video } from './video';
@@ -17,6 +18,7 @@ export const hi: typeof en = {
   applicants,
   contact,
   jobs,
+  jobForm,
   matches,
   video,
   notifications,

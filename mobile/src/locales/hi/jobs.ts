@@ -29,6 +29,7 @@ export const jobs: typeof en.jobs = {
   matches_other: '{{count}} कामगार मैच हुए',
   noMatches: 'अभी कोई कामगार मैच नहीं हुआ',
   untitled: 'बिना नाम की नौकरी',
+  savedAt: '{{moment}} सेव किया',
   deleteDraft: 'ड्राफ़्ट मिटाएँ: {{title}}',
   deleteTitle: 'यह ड्राफ़्ट मिटाएँ?',
   deleteMessage: '“{{title}}” हमेशा के लिए मिट जाएगा।',
