@@ -1,0 +1,2 @@
+declare const firebaseFiles: { android?: string; ios?: string };
+export default firebaseFiles;
