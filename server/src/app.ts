@@ -14,6 +14,7 @@ import { serializers } from './http/logging';
 import { describeRoutes } from './http/openapi';
 import { serializerCompiler } from './http/serializer';
 import { Queue, type Handler } from './queue/queue';
+import { Refused } from './refused';
 import { routeGroups } from './routes';
 import type { Settings } from './settings';
 
@@ -64,6 +65,7 @@ export async function buildApp({
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(answerError);
+  api.setNotFoundHandler((request, reply) => answerError(new Refused('not_found'), request, reply));
   await api.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,

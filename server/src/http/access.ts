@@ -58,8 +58,7 @@ export async function guardRoutes(api: Api, { db, settings }: Context): Promise<
   });
   api.addHook('onRequest', async (request, reply) => {
     const { access } = request.routeOptions.config;
-    if (request.is404) throw new Refused('not_found');
-    if (access === 'public') return;
+    if (access === 'public' || request.is404) return;
     reply.header('cache-control', 'no-store');
     if (access === 'employer') return admitEmployer(request);
     if (!timingSafeEqual(digestOf(bearerOf(request)), companionDigest)) throw new Refused('unauthorized');

@@ -65,3 +65,12 @@ export async function emptyAllTables(connection: Connection) {
   const deletes = tables.map((table) => `delete from ${table};`).join('');
   await connection.executeSql(`begin; set local session_replication_role = replica; ${deletes} commit;`);
 }
+
+/** Every row of every table, the queue's included, as lines of text that start with the table's name. */
+export async function everythingStored(connection: Connection) {
+  const selects = (await tableNames(connection, ['public', 'pgboss'])).map(
+    (table) => `select '${table} ' || to_jsonb(t)::text as line from ${table} t`,
+  );
+  const rows = await query<{ line: string }>(connection, selects.join(' union all '));
+  return rows.map(({ line }) => line).join('\n');
+}
