@@ -75,8 +75,10 @@ for (const [language, { applicants, contact, common }] of Object.entries(LANGUAG
       await tap(common.dismiss);
       await tap(applicants.decide.hired);
       await tap(applicants.addNote);
-      await look('worker-profile-hired');
-      await tap(common.undo);
+      await look('worker-profile-note');
+      await tap(applicants.previous);
+      await look('worker-profile-decided');
+      await tap(applicants.moveBack.applied);
       await tap(common.back);
       await look('applicants');
 

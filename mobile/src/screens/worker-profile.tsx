@@ -14,6 +14,7 @@ import { WorkerDetails } from '@/components/worker/WorkerDetails';
 import { useMarkSeen } from '@/hooks/applicants/review';
 import { useCandidate } from '@/hooks/applicants/useCandidate';
 import { useTrail } from '@/hooks/applicants/useTrail';
+import { useKeyboardOpen } from '@/hooks/device/useKeyboardOpen';
 import { useJob } from '@/hooks/jobs/useJobs';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/routes';
@@ -24,6 +25,8 @@ export function WorkerProfileScreen({ route, navigation }: ScreenProps<'Worker'>
   const jobQuery = useJob(jobId);
   const { candidate: known, query } = useCandidate(jobId, workerId);
   const trail = useTrail(jobId, workerId);
+  // On a small phone the buttons and the keyboard together would leave the note no room.
+  const typing = useKeyboardOpen();
   const isJobGone = jobQuery.error?.isPassing === false;
   const isWorkerGone = query.error?.isPassing === false;
   const job = isJobGone ? undefined : jobQuery.data;
@@ -58,7 +61,8 @@ export function WorkerProfileScreen({ route, navigation }: ScreenProps<'Worker'>
   const hired = job?.hiredCount
     ? ` · ${t('jobs.hired', { hired: job.hiredCount, headcount: job.headcount })}`
     : '';
-  const actions = job && candidate && (
+  const isWithdrawn = candidate?.application?.status === 'withdrawn';
+  const actions = job && candidate && !isWithdrawn && (
     <WorkerActions
       job={job}
       candidate={candidate}
@@ -72,6 +76,7 @@ export function WorkerProfileScreen({ route, navigation }: ScreenProps<'Worker'>
         <Header title={t(`applicants.${candidate ? role : 'worker'}`)} subtitle={job && job.title + hired} />
       }
       footer={
+        !typing &&
         (trail ?? actions) && (
           <>
             {trail && <Pager trail={trail} onOpen={open} />}

@@ -8,7 +8,7 @@ export const filter = (name) => screen.findByRole('tab', { name });
 export const listed = () =>
   screen
     .queryAllByRole('button', { name: /% match/ })
-    .map(({ props }) => props.accessibilityLabel.split(',')[0]);
+    .map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).split(',')[0]);
 
 /** Posts a job to which each of `people`, a name or a worker's details, applies in turn. */
 export async function jobWith(people, overrides = {}) {

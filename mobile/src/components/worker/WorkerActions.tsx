@@ -9,7 +9,6 @@ import { space } from '@/constants/tokens';
 import { decideWithUndo, queueDecision, type Verdict } from '@/hooks/applicants/review';
 import { useContact } from '@/hooks/contact/useContact';
 import { useText } from '@/hooks/useText';
-import { ApplicationBadge } from './ApplicationBadge';
 import { DecisionButtons } from './DecisionButtons';
 
 interface Props {
@@ -33,12 +32,7 @@ export function WorkerActions({ job, candidate, onDecided, onUndone }: Props): R
   return (
     <>
       {!application && <InviteButton compact job={job} workerId={worker.id} invited={invited} />}
-      {application?.status === 'withdrawn' && (
-        <View style={layout.row}>
-          <ApplicationBadge status="withdrawn" />
-        </View>
-      )}
-      {application && application.status !== 'withdrawn' && (
+      {application && (
         <DecisionButtons
           application={application}
           verdicts={verdicts}

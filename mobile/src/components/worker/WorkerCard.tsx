@@ -90,11 +90,12 @@ export function WorkerCard({
         )}
         <View style={layout.fill}>
           <View style={styles.heading}>
-            <Text variant="title" color={worker.erased ? 'secondary' : 'text'}>
-              {name}
-            </Text>
-            {hasVideo && <Icon name="videocam-outline" size={18} />}
-            {isNew && <Badge tone="navy" label={t('applicants.filter.new')} />}
+            <View style={styles.name}>
+              <Text variant="title" color={worker.erased ? 'secondary' : 'text'}>
+                {name}
+              </Text>
+              {hasVideo && <Icon name="videocam-outline" size={18} />}
+            </View>
             {!worker.erased && (
               <View style={styles.end}>
                 <Badge tone={score >= STRONG_SCORE ? 'good' : 'plain'} label={match} />
@@ -122,6 +123,7 @@ export function WorkerCard({
               {format.pay(convertPay(worker.expectedPay, worker.expectedPayUnit, job.payUnit), job.payUnit)}
             </Text>
           )}
+          {isNew && <Badge tone="navy" label={t('applicants.filter.new')} />}
           {badges}
           {isSameArea && <Badge tone="good" label={t('applicants.sameArea')} />}
           {!worker.active && !worker.erased && <Badge tone="grey" label={t('applicants.inactive')} />}
@@ -137,7 +139,15 @@ const styles = StyleSheet.create({
   marked: { borderColor: colors.navy },
   top: { flexDirection: 'row', gap: space.md, padding: space.md, paddingBottom: space.xs },
   box: { backgroundColor: colors.card },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.xs },
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: '45%',
+    gap: space.xs,
+  },
   end: { marginLeft: 'auto', maxWidth: '100%' },
   bottom: { paddingHorizontal: space.md, paddingBottom: space.md, rowGap: space.xs },
   facts: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', rowGap: space.xs },
