@@ -123,3 +123,20 @@ test('WhatsApp opens beside the app, not over it', async ({ page, server }) => {
   expect(new URL(chat.url()).searchParams.get('text')).toContain('“Cook & helper #2”');
   await expect(page.getByText('Chat opened · now')).toBeVisible();
 });
+
+test('a profile opens from its address alone, and says when the worker or the job is gone', async ({
+  page,
+  server,
+}) => {
+  const { employer, job, list } = await openJob(page, server, 1);
+  const [{ worker }] = (await list('')).items;
+  const stranger = await server.addWorker({ skills: ['driver'] });
+
+  await openAs(page, server, employer, `jobs/${job.id}/workers/${worker.id}`);
+  await expect(page.getByRole('heading', { name: worker.name })).toBeVisible();
+  await expect(button(page, 'Next')).toHaveCount(0);
+  await openAs(page, server, employer, `jobs/${job.id}/workers/${stranger.id}`);
+  await expect(page.getByText('This worker is no longer available')).toBeVisible();
+  await openAs(page, server, employer, `jobs/${crypto.randomUUID()}/workers/${worker.id}`);
+  await expect(page.getByText('This job is no longer available')).toBeVisible();
+});

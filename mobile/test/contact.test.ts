@@ -1,4 +1,4 @@
-import { launchApp, screen, server, tap, waitFor } from './support/app';
+import { launchApp, screen, server, tap, user, waitFor, within } from './support/app';
 import {
   goOffline,
   goOnline,
@@ -117,16 +117,17 @@ test('an outcome leads on, shows on the row, narrows the list and can be correct
   );
 });
 
-test('a match is called from their profile, and Interested offers Invite', async () => {
+test('a match is called from their row, and Interested offers Invite', async () => {
   const match = await server.addWorker({ name: 'Zoya Khan' });
   const posted = await jobWith([]);
   await launchOn(posted);
   await tap('Smart Matches', 'tab');
-  await openRow('Zoya Khan');
-  await tap('Call');
+  await tap('Call Zoya Khan');
+  await screen.findByText('How did the call with Zoya go?');
   expect(device.openedLinks).toEqual([`tel:${match.phone}`]);
   await tap('Interested');
-  await tap('Invite');
-  await screen.findByRole('button', { name: 'Invited' });
+  const sheet = within(screen.getByLabelText('Zoya: Interested'));
+  await user.press(await sheet.findByRole('button', { name: 'Invite' }));
+  await sheet.findByRole('button', { name: 'Invited' });
   expect((await posted.onServer(match)).invited).toBe(true);
 });

@@ -2,7 +2,7 @@ import type { Outcome } from '@hiring/domain/contact';
 import type { Applicant } from '@hiring/domain/schemas/application';
 import type { ReactElement } from 'react';
 import { Badge, type Tone } from '@/components/ui/Badge';
-import { useFormat } from '@/hooks/useFormat';
+import { useAge } from '@/hooks/contact/useAge';
 import { useText } from '@/hooks/useText';
 
 export const OUTCOME_TONES: Record<Outcome, Tone> = {
@@ -19,16 +19,16 @@ export function LastContact({
   applicant: Applicant;
 }): ReactElement | null {
   const t = useText();
-  const format = useFormat();
+  const age = useAge(lastContact?.at);
   if (!lastContact) return null;
-  const { channel, outcome, at } = lastContact;
+  const { channel, outcome } = lastContact;
   const what = outcome ? t(`contact.outcome.${outcome}`) : t(`contact.attempt.${channel}`);
   return (
     <>
       {!outcome && lastOutcome && (
         <Badge tone={OUTCOME_TONES[lastOutcome]} label={t(`contact.outcome.${lastOutcome}`)} />
       )}
-      <Badge tone={outcome ? OUTCOME_TONES[outcome] : 'grey'} label={`${what} · ${format.age(at)}`} />
+      <Badge tone={outcome ? OUTCOME_TONES[outcome] : 'grey'} label={`${what} · ${age}`} />
     </>
   );
 }

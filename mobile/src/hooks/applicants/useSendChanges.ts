@@ -16,6 +16,7 @@ import {
   type RefusedChange,
 } from '@/state/changes';
 import { currentSession, useSession } from '@/state/session';
+import { hideToast } from '@/state/toast';
 import { keepAccepted } from './roster';
 import { candidateQuery } from './useCandidate';
 
@@ -73,6 +74,8 @@ async function sendNext(client: QueryClient, employerId: string): Promise<void> 
     sent.filter(({ key }) => !refused.some((one) => one.key === key)),
   );
   settleChanges(sent, refused);
+  // Its Undo would otherwise take back a decision that was never made.
+  if (refused.some(({ kind }) => kind === 'decision')) hideToast();
 
   // A refusal means that the phone's picture is old. After a lost reply, a count may hold the change twice.
   for (const { workerId } of refused.slice(0, PROFILES_REREAD))
