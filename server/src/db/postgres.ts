@@ -20,8 +20,17 @@ export function connectToPostgres(url: string, poolSize = 10): Connection {
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', () => {});
 
+  const db = drizzle(pool);
+  // Drizzle's own never gives the connection back when BEGIN fails, so each outage would shrink the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+
   return {
-    db: drizzle(pool) as unknown as Database,
+    db: db as unknown as Database,
     executeSql: (text, values) => pool.query(text, values),
     async migrate(andThen) {
       const client = await pool.connect();
