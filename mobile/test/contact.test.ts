@@ -117,12 +117,13 @@ test('an outcome leads on, shows on the row, narrows the list and can be correct
   );
 });
 
-test('a match is called from their row, and Interested offers Invite', async () => {
+test('a match is called from their profile, and Interested offers Invite', async () => {
   const match = await server.addWorker({ name: 'Zoya Khan' });
   const posted = await jobWith([]);
   await launchOn(posted);
   await tap('Smart Matches', 'tab');
-  await tap('Call Zoya Khan');
+  await openRow('Zoya Khan');
+  await tap('Call');
   await screen.findByText('How did the call with Zoya go?');
   expect(device.openedLinks).toEqual([`tel:${match.phone}`]);
   await tap('Interested');

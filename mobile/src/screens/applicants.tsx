@@ -24,7 +24,8 @@ const CONTROLS = 'controls';
 type Item = Applicant | typeof CONTROLS;
 /** The job summary is the list's first child, and the controls its second. */
 const STICKY = [1];
-const keyOf = (item: Item): string => (item === CONTROLS ? item : item.id);
+/** By place, so that another filter refills the rows on screen instead of building new ones. */
+const keyOf = (_: Item, index: number): string => String(index);
 
 export function ApplicantsTab({ job, onSeeMatches }: { job: Job; onSeeMatches: () => void }): ReactElement {
   const t = useText();

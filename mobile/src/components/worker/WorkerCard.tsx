@@ -18,7 +18,7 @@ import { Avatar } from './Avatar';
 const TOP_SKILLS = 3;
 
 /** What a row needs of its job. It leaves out the counts, which change with every decision. */
-export type JobTerms = Pick<Job, 'category' | 'cityId' | 'locality' | 'payUnit'>;
+type JobTerms = Pick<Job, 'category' | 'cityId' | 'locality' | 'payUnit'>;
 
 interface Props {
   job: JobTerms;

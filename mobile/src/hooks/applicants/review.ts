@@ -29,7 +29,10 @@ export function useMarkSeen(candidate: Candidate | undefined): void {
     if (!application || application.seenByEmployer || application.status === 'withdrawn') return;
     if (marked.current === application.id) return;
     marked.current = application.id;
-    queueChanges({ ...about({ application, name }), kind: 'seen' });
+    // The mark redraws the list underneath, which must not hold up the profile's first paint.
+    requestAnimationFrame(() =>
+      setTimeout(() => queueChanges({ ...about({ application, name }), kind: 'seen' })),
+    );
   }, [application, name]);
 }
 
