@@ -13,7 +13,7 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-export type Access = 'public' | 'employer' | 'companion';
+type Access = 'public' | 'employer' | 'companion';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -3,7 +3,7 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
-export interface GorushNotification {
+interface GorushNotification {
   notif_id: string;
   tokens: string[];
   platform: number;
@@ -60,5 +60,3 @@ export async function startFakeGateways() {
     },
   });
 }
-
-export type FakeGateways = Awaited<ReturnType<typeof startFakeGateways>>;
