@@ -64,9 +64,19 @@ jest.mock('expo-clipboard', () => ({
   setStringAsync: async (text) => Boolean((mockDevice.clipboard = text)),
 }));
 jest.mock('expo-video', () => require('./video-mock').videoOn(mockDevice));
+// The presets pretend to be Expo Go, which has no pushes.
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => false,
+  getExpoGoProjectConfig: () => null,
+}));
 jest.mock('expo-notifications', () => require('./push-mock').notificationsOn(mockDevice));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: mockDevice.locale }] }));
 jest.mock('expo-crypto', () => ({ randomUUID: mockUuid }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
 jest.mock(
   'react-native-safe-area-context',
