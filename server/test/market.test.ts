@@ -28,6 +28,10 @@ test('asks follow changes and erasure, and are withheld under ten workers', asyn
 
   await server.eraseWorker(erased);
   expect(await employer.ok('GET', COOKS_IN_NOIDA)).toEqual({ workers: 9, percentiles: [] });
+  expect(await employer.ok('GET', '/pay-asks?category=driver&cityId=noida')).toEqual({
+    workers: 0,
+    percentiles: [],
+  });
 });
 
 test("localities are the employer's own, then the commonest, each once whatever its case", async () => {

@@ -3,7 +3,7 @@ import type { Category } from '@hiring/domain/roles';
 import type { Localities, PayAsks } from '@hiring/domain/schemas/market';
 import { searchKey } from '@hiring/domain/text';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { preparedOnce, type Database } from '../db/database';
+import { onlyRow, preparedOnce, type Database } from '../db/database';
 import { jobs } from '../db/schema/jobs';
 import { askCounts, localityCounts } from '../db/schema/workers';
 
@@ -15,10 +15,13 @@ const value = sql.placeholder;
 
 const asksInCity = preparedOnce((db) =>
   db
-    .select({ monthlyPay: askCounts.monthlyPay, workers: askCounts.workers })
+    // One row however many amounts there are, since rows are what cost the server its time.
+    .select({
+      amounts: sql<number[] | null>`to_json(array_agg(${askCounts.monthlyPay}))`,
+      askers: sql<number[] | null>`to_json(array_agg(${askCounts.workers}))`,
+    })
     .from(askCounts)
     .where(and(eq(askCounts.skill, value('category')), eq(askCounts.cityId, value('cityId'))))
-    .orderBy(askCounts.monthlyPay)
     .prepare('asks_in_city'),
 );
 
@@ -26,7 +29,10 @@ export async function readPayAsks(
   db: Database,
   query: { category: Category; cityId: string },
 ): Promise<PayAsks> {
-  const asks = await asksInCity(db).execute(query);
+  const { amounts, askers } = onlyRow(await asksInCity(db).execute(query));
+  const asks = (amounts ?? [])
+    .map((monthlyPay, at) => ({ monthlyPay, workers: askers?.[at] ?? 0 }))
+    .sort((a, b) => a.monthlyPay - b.monthlyPay);
   const workers = asks.reduce((sum, ask) => sum + ask.workers, 0);
   const percentiles: number[] = [];
   if (workers < LIMITS.payGuidanceMinWorkers) return { workers, percentiles };
