@@ -40,7 +40,7 @@ test('check 10: Offline', async ({ page, server }) => {
   await page.waitForFunction(() => localStorage['hiring.cache']?.includes('Night guard'));
   // A cold start: the app's own files load, as on a phone, and nothing else does.
   await page.route(
-    (url) => !url.pathname.startsWith('/app/'),
+    (url) => !/^\/app\b/.test(url.pathname),
     (route) => route.abort(),
   );
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
