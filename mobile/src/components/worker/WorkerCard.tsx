@@ -91,7 +91,7 @@ export function WorkerCard({
         <View style={layout.fill}>
           <View style={styles.heading}>
             <View style={styles.name}>
-              <Text variant="title" color={worker.erased ? 'secondary' : 'text'}>
+              <Text variant="title" color={worker.erased ? 'secondary' : 'text'} style={styles.breakable}>
                 {name}
               </Text>
               {hasVideo && <Icon name="videocam-outline" size={18} />}
@@ -148,6 +148,8 @@ const styles = StyleSheet.create({
     flexBasis: '45%',
     gap: space.xs,
   },
+  // Lets a browser break a single long word, as a phone does.
+  breakable: { minWidth: 0 },
   end: { marginLeft: 'auto', maxWidth: '100%' },
   bottom: { paddingHorizontal: space.md, paddingBottom: space.md, rowGap: space.xs },
   facts: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', rowGap: space.xs },
