@@ -1,4 +1,4 @@
-import { launchAs, screen, server, tap, waitFor } from './support/app';
+import { fireEvent, launchAs, screen, server, waitFor } from './support/app';
 
 const mockReports = [];
 let mockIsBroken = false;
@@ -74,10 +74,10 @@ test('a failed call is reported by its route alone', async () => {
 test('a screen that crashes is reported, and Retry leads back to Jobs', async () => {
   await launchWithCrashlytics();
   mockIsBroken = true;
-  await tap('Menu');
+  fireEvent.press(screen.getByRole('button', { name: 'Menu' }));
   await screen.findByText('Something went wrong');
   mockIsBroken = false;
-  await tap('Retry');
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(await screen.findByRole('button', { name: 'Menu' })).toBeOnTheScreen();
   expect(mockReports.map(({ message }) => message)).toEqual(['TypeError']);
 });

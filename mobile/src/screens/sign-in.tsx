@@ -29,7 +29,7 @@ export function SignInScreen(): ReactElement {
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: bottom }}>
         <View style={[styles.band, { paddingTop: top + space.xxl }]}>
           <Image aria-hidden source={mark} style={styles.mark} />
-          <Text role="heading" variant="display" color="navy" centered>
+          <Text role="heading" aria-level={1} variant="display" color="navy" centered>
             {t('common.appName')}
           </Text>
           <Text color="secondary" centered>

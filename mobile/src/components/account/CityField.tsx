@@ -6,7 +6,7 @@ import { layout } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useText } from '@/hooks/useText';
-import { CityName, CitySheet } from './CitySheet';
+import { CITY_LIST_ID, CityName, CitySheet } from './CitySheet';
 import { useFormat } from '@/hooks/useFormat';
 
 interface Props {
@@ -26,6 +26,7 @@ export function CityField({ value, onChange, error }: Props): ReactElement {
         role="combobox"
         aria-label={t('common.city')}
         aria-expanded={open}
+        aria-controls={open ? CITY_LIST_ID : undefined}
         accessibilityHint={city && format.city(city.id)}
         onPress={() => setOpen(true)}
         style={[layout.field, layout.spread, Boolean(error) && layout.fieldInvalid]}

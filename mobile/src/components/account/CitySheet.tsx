@@ -11,6 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { colors, size, space } from '@/constants/tokens';
 import { useLanguage, useText } from '@/hooks/useText';
 
+export const CITY_LIST_ID = 'city-list';
+
 interface Props {
   chosenId: string;
   onChoose: (cityId: string) => void;
@@ -48,6 +50,7 @@ export function CitySheet({ chosenId, onChoose, onClose }: Props): ReactElement 
         boxStyle={styles.search}
       />
       <FlatList
+        id={CITY_LIST_ID}
         data={found}
         keyExtractor={(city) => city.id}
         initialNumToRender={14}
