@@ -22,10 +22,11 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         </View>
       </Screen>
     );
+  const { name, type, businessName, city } = account.data;
   return (
     <ProfileForm
       header={header}
-      initial={account.data}
+      initial={{ name, type, businessName, city }}
       onSaved={() => {
         navigation.goBack();
         showToast(t('settings.profileSaved'));
