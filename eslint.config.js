@@ -32,6 +32,7 @@ export default defineConfig(
     },
   },
   // Expo's and Jest's configuration is CommonJS, and Jest's mock factories cannot use imports.
+  { files: ['mobile/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['mobile/**/*.js', 'mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 
   // Imports run one way: screen → hook → service → HTTP → route → query, and all may import the domain.

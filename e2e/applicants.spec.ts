@@ -49,6 +49,15 @@ test('300 applicants are worked down to 40 hires, partly offline', async ({ page
   expect(pages).toHaveLength(2);
 });
 
+test('a double tap on Hire hires one person', async ({ page, server }) => {
+  const { list } = await openJob(page, server, 5);
+  await rows(page).first().click();
+  await button(page, 'Hire').dblclick({ delay: 60 });
+  await button(page, 'Reject').click();
+  await expect.poll(async () => (await list('status=rejected')).counts.all).toBe(1);
+  expect((await list('status=hired')).counts.all).toBe(1);
+});
+
 test('the list keeps its place behind a profile, and holds still when someone applies', async ({
   page,
   server,

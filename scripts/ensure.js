@@ -31,5 +31,7 @@ function lastChanged(file) {
 
 for (const name of process.argv.slice(2)) {
   const { command, made, from } = STEPS[name];
-  if (lastChanged(made) < Math.max(...from.map(lastChanged))) execSync(command, { stdio: 'inherit' });
+  if (lastChanged(made) >= Math.max(...from.map(lastChanged))) continue;
+  console.log(`Running ${command}. The first time, this can take a minute or two.`);
+  execSync(command, { stdio: 'inherit' });
 }

@@ -14,9 +14,8 @@ export type ApplicantFilter = (typeof APPLICANT_FILTERS)[number];
 export const APPLICANT_SORTS = ['best', 'newest', 'pay', 'experience'] as const;
 export type ApplicantSort = (typeof APPLICANT_SORTS)[number];
 
-/** `none`: never called or messaged. `call_back`: the latest outcome on record is "call back later". */
-export const CONTACT_STATES = ['none', 'call_back'] as const;
-export type ContactState = (typeof CONTACT_STATES)[number];
+/** `none`: never called or messaged. The others are the latest outcome on record. */
+export const CONTACT_STATES = ['none', 'call_back', 'interested', 'no_answer'] as const;
 
 /** What a view asks of an applicant besides its filter. */
 export type Narrowing = Omit<ApplicantView, 'filter' | 'sort'>;
@@ -31,7 +30,7 @@ export function isInFilter(applicant: Applicant, filter: ApplicantFilter): boole
 }
 
 /** The server's search and narrowing, for applicants who are already on the phone. */
-export function narrowedBy({ q, status, video, language, contact }: Narrowing): (one: Applicant) => boolean {
+function narrowedBy({ q, status, video, language, contact }: Narrowing): (one: Applicant) => boolean {
   const sought = searchKey(q ?? '');
   const skills = skillsSearchedBy(sought);
   const isFound = ({ name, locality, skills: own }: Applicant['worker']): boolean =>
@@ -43,7 +42,7 @@ export function narrowedBy({ q, status, video, language, contact }: Narrowing): 
     (video === undefined || (worker.videoUrl !== null) === video) &&
     (!language || worker.languages.includes(language)) &&
     (contact !== 'none' || lastContact === null) &&
-    (contact !== 'call_back' || lastOutcome === 'call_back') &&
+    (!contact || contact === 'none' || lastOutcome === contact) &&
     (sought === '' || isFound(worker));
 }
 

@@ -8,6 +8,7 @@ import { colors } from '@/constants/tokens';
 import { usePendingSignOuts } from '@/hooks/account/usePendingSignOuts';
 import { useLoaded } from '@/hooks/useLoaded';
 import { forgetAddress } from '@/navigation/links';
+import { useLanguage } from '@/hooks/useText';
 import { SignInScreen } from '@/screens/sign-in';
 import { usePreferences } from '@/state/preferences';
 import { useSession } from '@/state/session';
@@ -18,6 +19,7 @@ const lazySignedInApp = (): ComponentType<{ employerId: string }> =>
 
 export function App(): ReactElement {
   const employerId = useSession(({ session }) => session?.employerId);
+  const language = useLanguage();
   const loaded = useLoaded(usePreferences.loaded);
   const [SignedInApp, setSignedInApp] = useState(lazySignedInApp);
   usePendingSignOuts();
@@ -32,7 +34,7 @@ export function App(): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
       <StatusBar style="dark" />
-      <View role="main" style={[layout.column, styles.page]}>
+      <View role="main" lang={language} style={[layout.column, styles.page]}>
         <ErrorBoundary onRetry={startOver}>
           <Suspense>{loaded && screens}</Suspense>
         </ErrorBoundary>

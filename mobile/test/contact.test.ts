@@ -25,6 +25,7 @@ test('WhatsApp opens at the first tap with the whole offer, and is recorded as a
     `Hello Sunita, this is Sample Restaurant. I am writing about the job “${posted.job.title}” in Sector 62, Noida.`,
   );
   expect(lastMessage()).toMatch(/It pays ₹800 a day, 9:00 am to 5:00 pm, from \w{3} \d+ \w{3}/);
+  expect(lastMessage()).toContain('Working days: Every day.');
 });
 
 test('another message can be chosen, and its language is remembered', async () => {

@@ -29,7 +29,7 @@ export const application = z.object({
 });
 export type Application = z.output<typeof application>;
 
-export const applicant = z.extend(application, {
+const applicant = z.extend(application, {
   ...reachShape,
   worker: workerWithPhone,
   lastContact: z.nullable(contact),

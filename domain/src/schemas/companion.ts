@@ -6,7 +6,7 @@ import { pageOf, pageQuery } from './page';
 import { videoRequest } from './video-request';
 
 /** A job as workers see it: who offers it, but no way to reach them and none of their counts. */
-export const listedJob = z.extend(
+const listedJob = z.extend(
   z.omit(job, {
     employerId: true,
     applicantCount: true,
@@ -16,7 +16,6 @@ export const listedJob = z.extend(
   }),
   { employerName: z.string(), businessName: z.nullable(z.string()) },
 );
-export type ListedJob = z.output<typeof listedJob>;
 
 export const listedJobsQuery = z.extend(pageQuery, { cityId: z.optional(cityId) });
 export type ListedJobsQuery = z.output<typeof listedJobsQuery>;
@@ -27,7 +26,6 @@ export type ListedJobsPage = z.output<typeof listedJobsPage>;
 
 /** An application without the employer's private note. */
 export const ownApplication = z.omit(application, { note: true, previousStatus: true });
-export type OwnApplication = z.output<typeof ownApplication>;
 
 const withJob = { job: listedJob };
 

@@ -3,7 +3,7 @@ import { id } from './fields';
 import { pageOf } from './page';
 import { reachShape, worker } from './worker';
 
-export const match = z.object({
+const match = z.object({
   id: z.string(),
   jobId: z.string(),
   workerId: z.string(),

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { id } from './fields';
 import { pageOf } from './page';
 
-export const notification = z.object({
+const notification = z.object({
   id: z.string(),
   employerId: z.string(),
   kind: z.enum(['new_applicant', 'new_match', 'video_ready']),

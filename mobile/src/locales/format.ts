@@ -5,6 +5,7 @@ import { formatRupees, type PayUnit } from '@hiring/domain/pay';
 import { ROLE_NAMES } from '@hiring/domain/role-names';
 import type { Category } from '@hiring/domain/roles';
 import type { Shift } from '@hiring/domain/shift';
+import { LANGUAGES_IN_HINDI } from './language-names';
 import { textIn, type Translate } from './text';
 
 /** Weekdays in the order of a working week. */
@@ -97,6 +98,10 @@ export class Format {
 
   role(category: Category): string {
     return ROLE_NAMES[category][this.language];
+  }
+
+  spokenLanguage(name: string): string {
+    return (this.language === 'hi' && LANGUAGES_IN_HINDI.get(name.toLowerCase())) || name;
   }
 
   city(cityId: string): string {

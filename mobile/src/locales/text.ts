@@ -20,7 +20,15 @@ void i18n.init({
 
 export type Translate = TFunction;
 
-const translators: Record<Language, Translate> = { en: i18n.getFixedT('en'), hi: i18n.getFixedT('hi') };
+/** Remembers strings that take no values, since every render looks up dozens of them. */
+function translatorFor(language: Language): Translate {
+  const translate = i18n.getFixedT(language) as (key: string, values?: object) => string;
+  const known: Record<string, string> = {};
+  return ((key: string, values?: object) =>
+    values ? translate(key, values) : (known[key] ??= translate(key))) as Translate;
+}
+
+const translators: Record<Language, Translate> = { en: translatorFor('en'), hi: translatorFor('hi') };
 
 export function textIn(language: Language): Translate {
   return translators[language];

@@ -30,7 +30,9 @@ export function whatsAppMessage(
   const format = formatIn(language);
   const business = employer?.type === 'business' ? employer.businessName : null;
   const greeting = employer ? (business ? 'business' : 'person') : 'unsigned';
+  const isOneDay = job.endDate === job.startDate;
   const start = job.startDate < todayInIndia() ? 'started' : 'starts';
+  const days = { days: format.workingDays(job.days), day: job.endDate && format.day(job.endDate) };
   // The sentences are joined, not nested, so that a title is never read as a placeholder.
   return [
     t(`contact.message.greeting.${greeting}`, {
@@ -43,8 +45,11 @@ export function whatsAppMessage(
       pay: format.payInWords(job.payAmount, job.payUnit),
       from: format.time(job.startTime),
       to: format.time(job.endTime),
-      start: t(`contact.message.${start}`, { day: format.day(job.startDate) }),
+      start: t(`contact.message.${isOneDay ? 'oneDay' : start}`, { day: format.day(job.startDate) }),
     }),
+    !isOneDay && t(job.endDate ? 'contact.message.daysUntil' : 'contact.message.days', days),
     t(`contact.message.closing.${kind}`),
-  ].join(' ');
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

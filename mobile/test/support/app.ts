@@ -58,7 +58,13 @@ export async function launchAs({ employerId, accessToken, refreshToken }) {
 }
 
 export async function tap(name, role = 'button') {
-  await user.press(await screen.findByRole(role, { name }));
+  const { StyleSheet } = require('react-native');
+  const isDeaf = (element) =>
+    element && (StyleSheet.flatten(element.props.style)?.pointerEvents === 'none' || isDeaf(element.parent));
+  await screen.findByRole(role, { name });
+  // As a person does, this waits out the moment in which buttons ignore a double tap.
+  await waitFor(() => expect(isDeaf(screen.getByRole(role, { name }))).toBeFalsy());
+  await user.press(screen.getByRole(role, { name }));
 }
 
 /** Puts the whole text in at once, as a paste or autofill does. */

@@ -56,6 +56,6 @@ export function narrowingOf({ q, status, video, language, contact }: ApplicantVi
     status && eq(applications.status, status),
     video === undefined ? undefined : (video ? isNotNull : isNull)(workers.videoUrl),
     language ? sql`${language} = any(${workers.languages})` : undefined,
-    contact && { none: isNull(lastContact), call_back: sql`${lastOutcome} = 'call_back'` }[contact],
+    contact && (contact === 'none' ? isNull(lastContact) : sql`${lastOutcome} = ${contact}`),
   );
 }

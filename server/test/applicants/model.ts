@@ -30,7 +30,7 @@ export interface View {
   status?: string;
   video?: boolean;
   language?: string;
-  contact?: 'none' | 'call_back';
+  contact?: 'none' | 'call_back' | 'no_answer';
 }
 
 const monthly = ({ pay }: Person) => pay.amount * { hour: 8 * 26, day: 26, month: 1 }[pay.unit];
@@ -60,7 +60,7 @@ function inNarrowing(person: Applicant, { q, status, video, language, contact }:
     (video === undefined || person.hasVideo === video) &&
     (!language || person.language === language) &&
     (contact !== 'none' || person.outcomes.length === 0) &&
-    (contact !== 'call_back' || person.outcomes.findLast(Boolean) === 'call_back')
+    (!contact || contact === 'none' || person.outcomes.findLast(Boolean) === contact)
   );
 }
 

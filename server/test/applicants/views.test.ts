@@ -40,7 +40,7 @@ const aView = fc.record({
   status: sometimes(oneOf(...DECISIONS)),
   video: sometimes(fc.boolean()),
   language: sometimes(oneOf('Hindi', 'Tamil')),
-  contact: sometimes(oneOf('none', 'call_back')),
+  contact: sometimes(oneOf('none', 'call_back', 'no_answer')),
 }) as fc.Arbitrary<View>;
 const exactly = <T>(length: number, item: fc.Arbitrary<T>) =>
   fc.array(item, { minLength: length, maxLength: length });

@@ -8,6 +8,7 @@ import { layout } from '@/components/ui/layout';
 import { colors, radius, space } from '@/constants/tokens';
 import type { Selection } from '@/hooks/applicants/useSelection';
 import type { ViewState } from '@/hooks/applicants/useApplicantView';
+import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { FilterChips } from './FilterChips';
 import { SearchBox } from './SearchBox';
@@ -23,8 +24,9 @@ interface Props {
 /** Stays at the top of the list while the job summary scrolls away. */
 export function ListControls({ state, counts, selection, onNarrow }: Props): ReactElement {
   const t = useText();
+  const format = useFormat();
   const { view, change, typed, setTyped } = state;
-  const chosen = viewChoices(t, view, [])
+  const chosen = viewChoices(t, format, view, [])
     .flatMap(({ choices }, index) => (index === 0 && view.sort === 'best' ? [] : choices))
     .filter(({ isOn }) => isOn);
 

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/constants/tokens';
 import { useApplicantLanguages } from '@/hooks/applicants/applicant-queries';
 import type { ViewState } from '@/hooks/applicants/useApplicantView';
+import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { viewChoices } from './view-choices';
 
@@ -20,7 +21,8 @@ interface Props {
 
 export function NarrowSheet({ jobId, state, count, onClose }: Props): ReactElement {
   const t = useText();
-  const groups = viewChoices(t, state.view, useApplicantLanguages(jobId));
+  const format = useFormat();
+  const groups = viewChoices(t, format, state.view, useApplicantLanguages(jobId));
   return (
     <Sheet tall title={t('applicants.sortAndNarrow')} onClose={onClose}>
       <ScrollView contentContainerStyle={[layout.form, styles.groups]}>

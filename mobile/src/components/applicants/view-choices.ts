@@ -1,5 +1,6 @@
 import { APPLICANT_SORTS, CONTACT_STATES } from '@hiring/domain/applicant-view';
 import type { ApplicantView } from '@hiring/domain/schemas/application';
+import type { Format } from '@/locales/format';
 import type { Translate } from '@/locales/text';
 
 export interface ViewChoice {
@@ -14,6 +15,7 @@ const STATUSES = ['applied', 'shortlisted', 'hired', 'rejected'] as const;
 /** Every way to sort and narrow a list, in groups of which one choice holds at a time. Sorting is first. */
 export function viewChoices(
   t: Translate,
+  format: Format,
   view: ApplicantView,
   languages: string[],
 ): { title: string; choices: ViewChoice[] }[] {
@@ -49,7 +51,7 @@ export function viewChoices(
     },
     {
       title: t('applicants.speaks'),
-      choices: spoken.map((language) => choice('language', language, language)),
+      choices: spoken.map((language) => choice('language', language, format.spokenLanguage(language))),
     },
   ].filter(({ choices }) => choices.length > 0);
 }

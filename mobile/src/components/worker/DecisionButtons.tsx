@@ -1,6 +1,6 @@
 import type { Application } from '@hiring/domain/schemas/application';
 import type { Decision } from '@hiring/domain/status';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
@@ -8,6 +8,9 @@ import { space } from '@/constants/tokens';
 import { canDecide, type Verdict } from '@/hooks/applicants/review';
 import { useText } from '@/hooks/useText';
 import { ApplicationBadge } from './ApplicationBadge';
+
+/** A decision brings up the next person, on whom the second half of a double tap must not land. */
+const DOUBLE_TAP_MS = 400;
 
 interface Props {
   application: Application;
@@ -21,8 +24,20 @@ export function DecisionButtons({ application, verdicts, onDecide, onTakeBack }:
   const t = useText();
   const { status, previousStatus } = application;
   const isFinal = status === 'hired' || status === 'rejected';
+  const [justDecided, setJustDecided] = useState(false);
+  useEffect(() => {
+    if (!justDecided) return;
+    const timer = setTimeout(() => setJustDecided(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [justDecided]);
+
+  function decide(to: Verdict): void {
+    setJustDecided(true);
+    onDecide(to);
+  }
+
   return (
-    <View style={layout.wrap}>
+    <View style={[layout.wrap, justDecided && styles.deaf]}>
       {isFinal && <ApplicationBadge status={status} />}
       {isFinal && previousStatus && (
         <Button
@@ -52,7 +67,7 @@ export function DecisionButtons({ application, verdicts, onDecide, onTakeBack }:
               variant={to === 'rejected' ? 'grey' : 'outline'}
               label={t(`applicants.decide.${to}`)}
               disabled={!canDecide(application, to)}
-              onPress={() => onDecide(to)}
+              onPress={() => decide(to)}
               style={styles.verdict}
             />
           ),
@@ -62,5 +77,6 @@ export function DecisionButtons({ application, verdicts, onDecide, onTakeBack }:
 }
 
 const styles = StyleSheet.create({
+  deaf: { pointerEvents: 'none' },
   verdict: { flexGrow: 1, minWidth: '30%', paddingHorizontal: space.xs },
 });

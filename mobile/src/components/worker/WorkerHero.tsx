@@ -20,7 +20,7 @@ export function WorkerHero({ job, worker }: { job: Job; worker: Worker }): React
   const facts = [
     format.place(worker),
     t('applicants.years', { count: experienceYears }),
-    languages.join(', '),
+    languages.map((language) => format.spokenLanguage(language)).join(', '),
   ];
   return (
     <View style={layout.hero}>

@@ -2,9 +2,9 @@ import { applicantsAfter, countsAfter } from '@hiring/domain/applicant-change';
 import { applicantsIn, countByFilter, orderedBy, type FilterCounts } from '@hiring/domain/applicant-view';
 import type { Applicant, ApplicantView } from '@hiring/domain/schemas/application';
 import type { Job } from '@hiring/domain/schemas/job';
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useOnline } from '@/hooks/device/useOnline';
+import { useInFront } from '@/hooks/useInFront';
 import { useOpenList, type OpenList } from '@/state/open-list';
 import { useApplicantCounts, useApplicantPages } from './applicant-queries';
 import { useRoster } from './roster';
@@ -32,7 +32,7 @@ export interface Applicants extends OpenList {
 }
 
 export function useApplicants(job: Job, view: ApplicantView): Applicants {
-  const focused = useIsFocused();
+  const focused = useInFront();
   const online = useOnline();
   const [visit, setVisit] = useState({ number: 0, view });
   const pages = useApplicantPages(job, view, visit.number, focused);

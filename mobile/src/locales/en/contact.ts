@@ -50,6 +50,9 @@ export const contact = {
       confirm: 'The job “{{title}}” in {{place}} is yours.',
     },
     terms: 'It pays {{pay}}, {{from}} to {{to}}, {{start}}.',
+    oneDay: 'on {{day}} only',
+    days: 'Working days: {{days}}.',
+    daysUntil: 'Working days: {{days}}, until {{day}}.',
     starts: 'from {{day}}',
     started: 'starting now (open since {{day}})',
     closing: {

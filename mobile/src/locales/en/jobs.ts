@@ -25,7 +25,7 @@ export const jobs = {
   newApplicants: '{{count}} new',
   matches_one: '{{count}} worker matches',
   matches_other: '{{count}} workers match',
-  noMatches: 'No workers match yet',
+  noMatches: 'No Smart Matches yet',
   untitled: 'Untitled job',
   savedAt: 'Saved {{moment}}',
   deleteDraft: 'Delete draft: {{title}}',

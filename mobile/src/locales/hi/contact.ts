@@ -51,6 +51,9 @@ export const contact: typeof en.contact = {
       confirm: '{{place}} में “{{title}}” का काम आपके लिए पक्का है।',
     },
     terms: '{{pay}} मिलेंगे, समय {{from}} से {{to}} तक, {{start}}।',
+    oneDay: 'सिर्फ़ {{day}} को',
+    days: 'काम के दिन: {{days}}।',
+    daysUntil: 'काम के दिन: {{days}}, {{day}} तक।',
     starts: '{{day}} से',
     started: 'तुरंत शुरू ({{day}} से काम चालू है)',
     closing: {

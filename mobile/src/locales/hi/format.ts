@@ -16,6 +16,6 @@ export const format: typeof en.format = {
   },
   per: { hour: '/घंटा', day: '/दिन', month: '/महीना' },
   payInWords: { hour: '{{amount}} प्रति घंटा', day: '{{amount}} रोज़', month: '{{amount}} महीना' },
-  jobType: { daily: 'दिहाड़ी', part_time: 'पार्ट-टाइम', shift: 'शिफ़्ट', permanent: 'पक्की' },
+  jobType: { daily: 'दिहाड़ी', part_time: 'पार्ट-टाइम', shift: 'शिफ़्ट', permanent: 'परमानेंट' },
   age: { now: 'अभी', minutes: '{{count}} मिनट', hours: '{{count}} घं.', days: '{{count}} दिन' },
 };

@@ -27,7 +27,7 @@ export const jobs: typeof en.jobs = {
   newApplicants: '{{count}} नए',
   matches_one: '{{count}} कामगार मैच हुआ',
   matches_other: '{{count}} कामगार मैच हुए',
-  noMatches: 'अभी कोई कामगार मैच नहीं हुआ',
+  noMatches: 'अभी कोई स्मार्ट मैच नहीं',
   untitled: 'बिना नाम की नौकरी',
   savedAt: '{{moment}} सेव किया',
   deleteDraft: 'ड्राफ़्ट मिटाएँ: {{title}}',
@@ -44,7 +44,7 @@ export const jobs: typeof en.jobs = {
   pastEnd: 'यह नौकरी {{day}} को खत्म हो गई। इसे बंद कर दें ताकि और आवेदन न आएँ।',
   move: {
     filled: {
-      action: 'भर गई',
+      action: 'भर्ती पूरी करें',
       title: 'क्या यह नौकरी भर गई?',
       message: 'यह कामगारों को नहीं दिखेगी और फिर चालू नहीं हो सकेगी। आवेदकों को आप आगे भी कॉल कर सकेंगे।',
       confirm: 'हाँ, भर गई',

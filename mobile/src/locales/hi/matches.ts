@@ -1,8 +1,8 @@
 import type { en } from '../en';
 
 export const matches: typeof en.matches = {
-  invite: 'बुलाएँ',
-  invited: 'बुलाया गया',
+  invite: 'न्योता भेजें',
+  invited: 'न्योता भेजा',
   fartherAway: 'दूर के कामगार',
   dismiss: '{{name}} को हटाएँ',
   dismissTitle: '{{name}} को हटाएँ?',

@@ -1,0 +1,26 @@
+/** Workers' profiles name their languages in English. One that is not listed is shown as it was written. */
+export const LANGUAGES_IN_HINDI = new Map(
+  Object.entries({
+    assamese: 'असमिया',
+    awadhi: 'अवधी',
+    bengali: 'बांग्ला',
+    bhojpuri: 'भोजपुरी',
+    english: 'अंग्रेज़ी',
+    gujarati: 'गुजराती',
+    haryanvi: 'हरियाणवी',
+    hindi: 'हिन्दी',
+    kannada: 'कन्नड़',
+    kashmiri: 'कश्मीरी',
+    konkani: 'कोंकणी',
+    maithili: 'मैथिली',
+    malayalam: 'मलयालम',
+    marathi: 'मराठी',
+    nepali: 'नेपाली',
+    odia: 'ओड़िया',
+    punjabi: 'पंजाबी',
+    rajasthani: 'राजस्थानी',
+    tamil: 'तमिल',
+    telugu: 'तेलुगु',
+    urdu: 'उर्दू',
+  }),
+);
