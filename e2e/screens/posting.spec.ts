@@ -32,6 +32,16 @@ for (const [locale, { common, jobs, jobForm }] of Object.entries({ 'en-IN': en, 
       await button(page, jobForm.leave).click();
       await page.getByRole('tab', { name: jobs.tab.draft }).click();
       await look('drafts');
+      await button(page, new RegExp(`^${jobs.deleteDraft.split('{{')[0]}`)).click();
+      await look('delete-draft');
+      await button(page, common.cancel).click();
+      await page.getByRole('tab', { name: jobs.tab.active }).click();
+      await page.getByText('Cook').click();
+      await button(page, jobs.move.closed.action).click();
+      await look('close');
+      await button(page, jobs.move.closed.confirm).click();
+      await button(page, jobs.move.active.action).waitFor();
+      await look('closed-job');
     });
   });
 }

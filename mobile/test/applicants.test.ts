@@ -1,4 +1,4 @@
-import { fill, launchAs, screen, server, tap, user, waitFor } from './support/app';
+import { act, fill, launchAs, screen, server, tap, user, waitFor } from './support/app';
 import { filter, jobWith, launchOn, listed, openRow, row } from './support/applicants';
 
 const expectListed = (names) => waitFor(() => expect(listed()).toEqual(names));
@@ -122,4 +122,14 @@ test('withdrawn, inactive and erased workers show as they are', async () => {
   await openRow('Bala Murugan');
   await screen.findByText(/has withdrawn their application/);
   expect(screen.queryByRole('button', { name: /^(Call|Hire)$/ })).toBeNull();
+});
+
+test('pulling the list down brings whoever has applied since', async () => {
+  const posted = await jobWith([{ name: 'Ravi Kumar', expectedPay: 900_00 }]);
+  await launchOn(posted);
+  await expectListed(['Ravi Kumar']);
+  await server.apply(posted.job.id, (await server.addWorker({ name: 'Sunita Devi' })).id);
+  const list = screen.UNSAFE_getAllByType(require('react-native').FlatList).at(-1);
+  await act(async () => list.props.onRefresh());
+  await expectListed(['Sunita Devi', 'Ravi Kumar']);
 });

@@ -1,19 +1,6 @@
 import { fill, launchApp, launchAs, screen, server, tap, user } from '../support/app';
 import { goOffline, letCacheBeStored } from '../support/applicants';
-
-async function toSchedule() {
-  await tap('Post');
-  await tap('Cooking', 'radio');
-  await tap('Next');
-  await screen.findByLabelText('Pay');
-}
-
-async function toReview() {
-  await toSchedule();
-  await fill('Pay', '800');
-  await tap('Next');
-  await fill('Locality', 'Sector 62');
-}
+import { toReview, toSchedule } from '../support/posting';
 
 test('check 2: Step validation', async () => {
   await launchAs(await server.signIn());

@@ -39,5 +39,6 @@ export function DaysField(): ReactElement {
 
 const styles = StyleSheet.create({
   week: { gap: space.xs },
-  day: { flexGrow: 1, maxWidth: '30%', paddingHorizontal: space.xs },
+  // Narrower than other targets, so that the week stays on one line on the smallest phone.
+  day: { flexGrow: 1, minWidth: '13%', maxWidth: '30%', paddingHorizontal: 2 },
 });

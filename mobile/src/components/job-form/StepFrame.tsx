@@ -83,7 +83,7 @@ export function StepFrame({ step, startAt, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bars: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  bars: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   bar: { flex: 1, height: 4, borderRadius: radius.round, backgroundColor: colors.hairline },
   reached: { backgroundColor: colors.navy },
 });
