@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './support/chromium';
 
 export default defineConfig({
-  outputDir: process.env.RESULTS_DIR ?? '../test-results',
+  outputDir: '../test-results',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,

@@ -15,7 +15,7 @@ async function pick(label, date) {
   const dialog = mockDialogs.pop();
   if (dialog) return act(async () => dialog.onValueChange({}, date));
   fireEvent(await screen.findByTestId('picker'), 'valueChange', {}, date);
-  await tap('Done');
+  await user.press(screen.getAllByRole('button', { name: 'Done' })[0]);
 }
 
 async function launch() {

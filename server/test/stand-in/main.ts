@@ -1,6 +1,7 @@
 // The real app on an in-memory database, behind switches that tests set through client.ts.
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
@@ -37,7 +38,8 @@ const settings = readSettings('test', {
 });
 const sendCode = smsGateway(gateways.env.SMS_GATEWAY_URL);
 const { api, queue } = await buildApp({ settings, connection, sendCode, logStream: process.stderr });
-await serveWebApp(api, process.env.STAND_IN_WEB_DIR ?? WEB_APP_DIR);
+// The app's native tests run before there is a web build.
+if (existsSync(WEB_APP_DIR)) await serveWebApp(api, WEB_APP_DIR);
 await serveSampleVideo(api);
 
 const issued: string[] = [];
