@@ -20,12 +20,15 @@ function firstPages(data: unknown): unknown {
     : data;
 }
 
-/** The last good answer, without the failure that may have followed it. */
+/**
+ * The last good answer, without the failure that may have followed it. It is stored as stale, since the app
+ * may be killed before a later change is written.
+ */
 function asJson({ state, ...query }: StoredQuery): string {
   const data = firstPages(state.data);
   return JSON.stringify({
     ...query,
-    state: { ...state, data, status: 'success', error: null, fetchFailureReason: null },
+    state: { ...state, data, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
   });
 }
 
