@@ -10,8 +10,11 @@ import { useAccountCache } from '@/hooks/useAccountCache';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useText } from '@/hooks/useText';
 import { accountDataLoaded } from '@/state/account-data';
+import { keepListsFilling } from '@/services/device/list-timing';
 import { links } from './links';
 import { Stack } from './Stack';
+
+keepListsFilling();
 
 /** Apart from the screens, which must not be drawn again for every change in the queue. */
 function ChangeSender(): null {
