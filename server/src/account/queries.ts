@@ -2,6 +2,7 @@ import type { AccountChange, Employer, PushRegistration } from '@hiring/domain/s
 import { and, desc, eq, notInArray } from 'drizzle-orm';
 import { now } from '../db/columns';
 import { inTransaction, onlyRow, type Database } from '../db/database';
+import { value, prepared } from '../db/prepared';
 import { employers } from '../db/schema/employers';
 import { pushTokens } from '../db/schema/push-tokens';
 import { Refused } from '../refused';
@@ -26,15 +27,29 @@ export async function employerWithPhone(tx: Database, phone: string): Promise<Ac
   return toAccount(onlyRow(rows));
 }
 
+const selectEmployer = (db: Database) =>
+  db
+    .select()
+    .from(employers)
+    .where(eq(employers.id, value('id')));
+const employerById = prepared(selectEmployer);
+const lockedEmployer = prepared((tx) => selectEmployer(tx).for('no key update'));
+const devicesOf = prepared((db) =>
+  db
+    .select({ token: pushTokens.token })
+    .from(pushTokens)
+    .where(eq(pushTokens.employerId, value('id'))),
+);
+
 /** Makes this employer's other changes wait, on every server, so that a limit can be checked and used. */
 export async function lockEmployer(tx: Database, id: string): Promise<Account> {
-  const [row] = await tx.select().from(employers).where(eq(employers.id, id)).for('no key update');
+  const [row] = await lockedEmployer(tx, { id });
   return toAccount(row);
 }
 
 export async function readAccount(db: Database, id: string): Promise<Employer> {
-  const [row] = await db.select().from(employers).where(eq(employers.id, id));
-  const devices = await db.select().from(pushTokens).where(eq(pushTokens.employerId, id));
+  const [row] = await employerById(db, { id });
+  const devices = await devicesOf(db, { id });
   return { ...toAccount(row), pushTokens: devices.map(({ token }) => token) };
 }
 

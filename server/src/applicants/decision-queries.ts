@@ -1,8 +1,9 @@
 import type { Refusal } from '@hiring/domain/messages';
 import type { Application, ApplicationChange, Decisions } from '@hiring/domain/schemas/application';
 import { decide, type Decision, type Standing } from '@hiring/domain/status';
-import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { inTransaction, type Database } from '../db/database';
+import { prepared, value, preparedSql, jsonRows } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import { jobs } from '../db/schema/jobs';
 import { workers } from '../db/schema/workers';
@@ -11,15 +12,26 @@ import { found, Refused } from '../refused';
 
 type Held = Application & { erased: boolean };
 
-function lockApplications(tx: Database, employerId: string, which: SQL | undefined): Promise<Held[]> {
-  return tx
+const lockedApplications = prepared((tx) =>
+  tx
     .select({ ...getTableColumns(applications), jobId: jobs.id, erased: workers.erased })
     .from(applications)
-    .innerJoin(jobs, and(eq(jobs.id, applications.jobId), eq(jobs.employerId, employerId)))
+    .innerJoin(jobs, and(eq(jobs.id, applications.jobId), eq(jobs.employerId, value('employerId'))))
     .innerJoin(workers, eq(workers.id, applications.workerId))
-    .where(which)
+    .where(sql`${applications.id} = any(${value('ids')})`)
     .orderBy(applications.id)
-    .for('no key update', { of: applications });
+    .for('no key update', { of: applications }),
+);
+
+const updateApplications = preparedSql(sql`
+  update applications
+  set status = next.status, previous_status = next."previousStatus", seen_by_employer = next."seenByEmployer", note = next.note
+  from ${jsonRows('rows')} as next (id uuid, status text, "previousStatus" text, "seenByEmployer" boolean, note text)
+  where applications.id = next.id`);
+
+/** Stores all that an employer may change of applications that are locked. */
+async function store(tx: Database, changed: Application[]): Promise<void> {
+  await updateApplications(tx, { rows: JSON.stringify(changed) });
 }
 
 function standingAfter(application: Held, to: Decision): Standing | Refusal {
@@ -37,13 +49,12 @@ export function changeApplication(
   { status, ...marks }: ApplicationChange,
 ): Promise<Application> {
   return inTransaction(db, async (tx) => {
-    const application = found(await lockApplications(tx, employerId, eq(applications.id, id)));
+    const application = found(await lockedApplications(tx, { employerId, ids: [id] }));
     const standing = status && standingAfter(application, status);
     if (typeof standing === 'string') throw new Refused(standing);
-    const change = { ...marks, ...standing };
-    if (Object.keys(change).length > 0)
-      await tx.update(applications).set(change).where(eq(applications.id, id));
-    return { ...application, ...change };
+    const changed = { ...application, ...marks, ...standing };
+    await store(tx, [changed]);
+    return changed;
   });
 }
 
@@ -56,14 +67,8 @@ interface Decided {
 export function decideMany(db: Database, job: OwnJob, { changes }: Decisions): Promise<Decided> {
   return inTransaction(db, async (tx) => {
     await findOwnJob(tx, job);
-    const named = and(
-      eq(applications.jobId, job.jobId),
-      inArray(
-        applications.id,
-        changes.map(({ id }) => id),
-      ),
-    );
-    const held = new Map((await lockApplications(tx, job.employerId, named)).map((each) => [each.id, each]));
+    const named = await lockedApplications(tx, { ...job, ids: changes.map(({ id }) => id) });
+    const held = new Map(named.filter(({ jobId }) => jobId === job.jobId).map((each) => [each.id, each]));
 
     const decided = new Set<Held>();
     const refused: Decided['refused'] = [];
@@ -75,16 +80,8 @@ export function decideMany(db: Database, job: OwnJob, { changes }: Decisions): P
     }
 
     const items = [...decided];
-    if (items.length > 0) {
-      const rows = items.map(
-        ({ id, status, previousStatus }) => sql`(${id}::uuid, ${status}, ${previousStatus})`,
-      );
-      await tx
-        .update(applications)
-        .set({ status: sql`decided.status`, previousStatus: sql`decided.previous_status` })
-        .from(sql`(values ${sql.join(rows, sql`, `)}) as decided (id, status, previous_status)`)
-        .where(eq(applications.id, sql`decided.id`));
-    }
+    await store(tx, items);
+
     return { items, refused };
   });
 }

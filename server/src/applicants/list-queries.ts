@@ -2,19 +2,20 @@ import type { ApplicantFilter, ApplicantSort } from '@hiring/domain/applicant-vi
 import type { ApplicantsPage, ApplicantsQuery } from '@hiring/domain/schemas/application';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { lastContact, lastOutcome } from '../contacts/queries';
-import { preparedOnce, type Database } from '../db/database';
+import { type Database } from '../db/database';
 import { jsonRow } from '../db/json-row';
-import { readCursor, toPage } from '../db/paging';
+import { pageSize, readCursor, toPage } from '../db/paging';
+import { value, prepared, type Prepared } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import { jobs } from '../db/schema/jobs';
 import { workers } from '../db/schema/workers';
-import { findOwnJob, isOwnJob, ownJobPlaceholders, type OwnJob } from '../jobs/queries';
+import { findOwnJob, isOwnJob, type OwnJob } from '../jobs/queries';
 import { found } from '../refused';
 import { countsOf, FILTERS, isApplicant } from './filters';
-import { CURSORS, narrowingOf, SORT_VALUES, sortKeyOf } from './view-conditions';
+import { CURSORS, NARROWING, narrowingValues, SORT_VALUES, sortKeyOf } from './view-conditions';
 import { shownReach, shownWorker, workerColumns } from './worker-view';
 
-const ofJob = and(eq(applications.jobId, sql.placeholder('jobId')), isApplicant);
+const ofJob = and(eq(applications.jobId, value('jobId')), isApplicant);
 const toWorker = eq(workers.id, applications.workerId);
 
 /** The job's city and the four counts; no row when the job is not this employer's. */
@@ -28,18 +29,19 @@ function summaryQuery(db: Database, narrowing?: SQL) {
   return db
     .select({ cityId: jobs.cityId, counts: sql<ApplicantsPage['counts']>`${counts}` })
     .from(jobs)
-    .where(isOwnJob(ownJobPlaceholders));
+    .where(isOwnJob);
 }
 
 interface Shape {
   filter: ApplicantFilter;
   sort: ApplicantSort;
   isLaterPage: boolean;
+  isNarrowed: boolean;
 }
 
-function rowsQuery(db: Database, { filter, sort, isLaterPage }: Shape, narrowing?: SQL) {
+function rowsQuery(db: Database, { filter, sort, isLaterPage, isNarrowed }: Shape) {
   const key = sortKeyOf(sort);
-  const cursor = Object.keys(key).map((part) => sql.placeholder(part));
+  const cursor = Object.keys(key).map((part) => value(part));
   return db
     .select({
       applicant: jsonRow({
@@ -56,25 +58,24 @@ function rowsQuery(db: Database, { filter, sort, isLaterPage }: Shape, narrowing
       and(
         ofJob,
         FILTERS[filter],
-        narrowing,
+        isNarrowed ? NARROWING : undefined,
         isLaterPage ? sql`${Object.values(key)} < ${cursor}` : undefined,
       ),
     )
     .orderBy(...Object.values(key).map((part) => desc(part)))
-    .limit(sql.placeholder('limit'));
+    .limit(pageSize);
 }
 
-// The views without narrowing are few and take nearly all the traffic, so each is prepared.
-const plainSummary = preparedOnce((db) => summaryQuery(db).prepare('applicants_summary'));
-const plainRowsByName = preparedOnce(
-  () => new Map<string, ReturnType<ReturnType<typeof rowsQuery>['prepare']>>(),
-);
+const plainSummary = prepared((db) => summaryQuery(db));
+const narrowedSummary = prepared((db) => summaryQuery(db, NARROWING));
 
-function plainRows(db: Database, shape: Shape) {
-  const name = `applicants_${shape.filter}_${shape.sort}_${shape.isLaterPage}`;
-  const statement = plainRowsByName(db).get(name) ?? rowsQuery(db, shape).prepare(name);
-  plainRowsByName(db).set(name, statement);
-  return statement;
+const rowsByShape = new Map<string, Prepared<Awaited<ReturnType<typeof rowsQuery>>>>();
+
+function rowsIn(shape: Shape) {
+  const key = Object.values(shape).join();
+  const rows = rowsByShape.get(key) ?? prepared((db) => rowsQuery(db, shape));
+  rowsByShape.set(key, rows);
+  return rows;
 }
 
 export async function listApplicants(
@@ -83,14 +84,13 @@ export async function listApplicants(
   query: ApplicantsQuery,
 ): Promise<ApplicantsPage> {
   const { filter, sort, limit } = query;
-  const [, present, value, appliedAt, id] = readCursor(query.cursor, CURSORS[sort]) ?? [];
-  const values = { ...job, present, value, appliedAt, id, limit: limit + 1 };
-  const shape = { filter, sort, isLaterPage: id !== undefined };
-  const narrowing = narrowingOf(query);
+  const [, present, sortValue, appliedAt, id] = readCursor(query.cursor, CURSORS[sort]) ?? [];
+  const narrowing = narrowingValues(query);
+  const values = { ...job, ...narrowing, present, sortValue, appliedAt, id, limit: limit + 1 };
+  const shape = { filter, sort, isLaterPage: id !== undefined, isNarrowed: narrowing !== undefined };
 
-  const summary = narrowing ? summaryQuery(db, narrowing) : plainSummary(db);
-  const { cityId, counts } = found(await summary.execute(values));
-  const rows = await (narrowing ? rowsQuery(db, shape, narrowing) : plainRows(db, shape)).execute(values);
+  const { cityId, counts } = found(await (narrowing ? narrowedSummary : plainSummary)(db, values));
+  const rows = await rowsIn(shape)(db, values);
 
   const { items, nextCursor } = toPage(rows, limit, ({ applicant, sortValue }) => [
     sort,
@@ -112,17 +112,19 @@ export async function listApplicants(
   };
 }
 
-/** The languages that a job's applicants speak, the commonest first. */
-export async function applicantLanguagesOf(db: Database, job: OwnJob): Promise<string[]> {
-  await findOwnJob(db, job);
-  const rows = await db
+const languagesSpoken = prepared((db) =>
+  db
     .select({ language: sql<string>`unnest(${workers.languages})` })
     .from(applications)
     .innerJoin(workers, toWorker)
     .where(ofJob)
     .groupBy(sql`1`)
     .orderBy(sql`count(*) desc, 1`)
-    .limit(50)
-    .execute({ ...job });
-  return rows.map(({ language }) => language);
+    .limit(50),
+);
+
+/** The languages that a job's applicants speak, the commonest first. */
+export async function applicantLanguagesOf(db: Database, job: OwnJob): Promise<string[]> {
+  await findOwnJob(db, job);
+  return (await languagesSpoken(db, job)).map(({ language }) => language);
 }

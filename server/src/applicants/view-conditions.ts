@@ -2,10 +2,11 @@ import { APPLICANT_SORTS, type ApplicantSort } from '@hiring/domain/applicant-vi
 import { skillsSearchedBy } from '@hiring/domain/role-search';
 import type { ApplicantView } from '@hiring/domain/schemas/application';
 import { searchKey } from '@hiring/domain/text';
-import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod/mini';
-import { lastContact, lastOutcome } from '../contacts/queries';
+import { lastOutcome, neverContacted } from '../contacts/queries';
 import { cursorPart } from '../db/paging';
+import { value } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import { workers } from '../db/schema/workers';
 import { notWithdrawn } from './filters';
@@ -20,10 +21,10 @@ export const SORT_VALUES: Record<ApplicantSort, SQL<number> | undefined> = {
 
 /** The whole order of a sort. Every part descends, so one row comparison finds the next page. */
 export function sortKeyOf(sort: ApplicantSort): Record<string, SQL> {
-  const value = SORT_VALUES[sort];
+  const sortValue = SORT_VALUES[sort];
   return {
     present: notWithdrawn,
-    ...(value && { value }),
+    ...(sortValue && { sortValue }),
     appliedAt: sql`${applications.appliedAt}`,
     id: sql`${applications.id}`,
   };
@@ -44,18 +45,35 @@ export const CURSORS = Object.fromEntries(APPLICANT_SORTS.map((sort) => [sort, c
   ReturnType<typeof cursorOf>
 >;
 
-function searchFor(text: string): SQL {
-  const skills = sql.param(skillsSearchedBy(text));
-  return sql`(strpos(${workers.searchText}, ${searchKey(text)}) > 0 or ${workers.skills} && ${skills}::text[])`;
-}
+const unlessUnset = (name: string, type: string, condition: SQL): SQL =>
+  sql`(${value(name)}::${sql.raw(type)} is null or ${condition})`;
 
-/** The search and narrowing of a view, over applications joined to workers; undefined when it has none. */
-export function narrowingOf({ q, status, video, language, contact }: ApplicantView): SQL | undefined {
-  return and(
-    q ? searchFor(q) : undefined,
-    status && eq(applications.status, status),
-    video === undefined ? undefined : (video ? isNotNull : isNull)(workers.videoUrl),
-    language ? sql`${language} = any(${workers.languages})` : undefined,
-    contact && (contact === 'none' ? isNull(lastContact) : sql`${lastOutcome} = ${contact}`),
-  );
+/** The search and narrowing of any view, over applications joined to workers. It takes `narrowingValues`. */
+export const NARROWING = and(
+  unlessUnset(
+    'sought',
+    'text',
+    sql`strpos(${workers.searchText}, ${value('sought')}) > 0 or ${workers.skills} && ${value('skills')}`,
+  ),
+  unlessUnset('status', 'text', eq(applications.status, value('status'))),
+  unlessUnset('video', 'boolean', sql`(${workers.videoUrl} is not null) = ${value('video')}`),
+  unlessUnset('language', 'text', sql`${value('language')} = any(${workers.languages})`),
+  unlessUnset(
+    'contact',
+    'text',
+    sql`case when ${value('contact')} = 'none' then ${neverContacted} else ${lastOutcome} = ${value('contact')} end`,
+  ),
+);
+
+/** Undefined for a view that has no search or narrowing. */
+export function narrowingValues({ q, status, video, language, contact }: ApplicantView): object | undefined {
+  const values = {
+    sought: q ? searchKey(q) : null,
+    status: status ?? null,
+    video: video ?? null,
+    language: language || null,
+    contact: contact ?? null,
+  };
+  if (Object.values(values).every((each) => each === null)) return undefined;
+  return { ...values, skills: skillsSearchedBy(q ?? '') };
 }

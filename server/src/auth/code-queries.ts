@@ -1,6 +1,7 @@
 import { eq, gt, and } from 'drizzle-orm';
 import { now, secondsFromNow } from '../db/columns';
 import type { Database } from '../db/database';
+import { prepared, valuesNamed } from '../db/prepared';
 import { signInCodes } from '../db/schema/sign-ins';
 
 const CODE_SECONDS = 5 * 60;
@@ -11,10 +12,18 @@ export interface HashedCode {
   codeHash: string;
 }
 
+const upsertCode = prepared((db) => {
+  const row = {
+    ...valuesNamed('phoneHash', 'codeHash'),
+    wrongTries: 0,
+    expiresAt: secondsFromNow(CODE_SECONDS),
+  };
+  return db.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.phoneHash, set: row });
+});
+
 /** Replaces the number's earlier code, if it had one. */
 export async function storeCode(db: Database, code: HashedCode): Promise<void> {
-  const row = { ...code, wrongTries: 0, expiresAt: secondsFromNow(CODE_SECONDS) };
-  await db.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.phoneHash, set: row });
+  await upsertCode(db, code);
 }
 
 export async function dropCode(tx: Database, phoneHash: string): Promise<void> {

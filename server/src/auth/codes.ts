@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { LIMITS } from '@hiring/domain/limits';
 import { employerWithPhone } from '../account/queries';
 import type { Context } from '../context';
-import { countUse, DAY_SECONDS, giveBackUses } from '../db/counters';
+import { type Window, DAY_SECONDS, giveBackUses, countUses } from '../db/counters';
 import { inTransaction } from '../db/database';
 import { Refused } from '../refused';
 import type { Settings } from '../settings';
@@ -25,10 +25,8 @@ function hashed(settings: Settings, phone: string, code: string): HashedCode {
   };
 }
 
-interface Limit {
-  key: string;
+interface Limit extends Window {
   most: number;
-  seconds: number;
   refusal: 'resend_too_soon' | 'too_many_codes';
 }
 
@@ -52,24 +50,27 @@ function limitsOn(settings: Settings, phone: string, address: string): Limit[] {
 export async function issueCode(context: Context, phone: string, address: string): Promise<void> {
   const { db, settings, log, sendCode } = context;
   const limits = limitsOn(settings, phone, address);
-  await inTransaction(db, async (tx) => {
-    for (const { key, most, seconds, refusal } of limits) {
-      const { count, secondsLeft } = await countUse(tx, key, seconds);
-      if (count > most) throw new Refused(refusal, { retryAfterSeconds: secondsLeft });
-    }
-  });
+  const giveBack = (): Promise<void> =>
+    giveBackUses(
+      db,
+      limits.map(({ key }) => key),
+    );
+
+  // In no transaction, which would hold up everyone behind the same carrier's address until it ended.
+  const uses = await countUses(db, limits);
+  for (const { key, most, refusal } of limits) {
+    const over = uses.find((use) => use.key === key && use.count > most);
+    if (!over) continue;
+    await giveBack();
+    throw new Refused(refusal, { retryAfterSeconds: over.secondsLeft });
+  }
 
   const code = String(randomInt(10 ** LIMITS.codeLength)).padStart(LIMITS.codeLength, '0');
   try {
     await sendCode(phone, code);
   } catch (err) {
     log.error({ err }, 'A sign-in code was not sent');
-    await inTransaction(db, (tx) =>
-      giveBackUses(
-        tx,
-        limits.map(({ key }) => key),
-      ),
-    );
+    await giveBack();
     throw new Refused('sms_failed');
   }
   // Stored only once sent: otherwise a failing gateway would hand out uncounted codes to guess at.

@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import { now, secondsFromNow } from '../db/columns';
-import { inTransaction, onlyRow, preparedOnce, type Database } from '../db/database';
+import { inTransaction, onlyRow, type Database } from '../db/database';
+import { prepared, value } from '../db/prepared';
 import { pushTokens } from '../db/schema/push-tokens';
 import { refreshTokens, signIns } from '../db/schema/sign-ins';
 import { Refused } from '../refused';
@@ -76,16 +77,15 @@ export async function endSignIn(
   });
 }
 
-const signInById = preparedOnce((db) =>
+const signInById = prepared((db) =>
   db
     .select({ employerId: signIns.employerId })
     .from(signIns)
-    .where(eq(signIns.id, sql.placeholder('id')))
-    .prepare('sign_in_by_id'),
+    .where(eq(signIns.id, value('id'))),
 );
 
 export async function employerOfSignIn(db: Database, id: string): Promise<string> {
-  const [signIn] = await signInById(db).execute({ id });
+  const [signIn] = await signInById(db, { id });
   if (!signIn) throw new Refused('unauthorized');
   return signIn.employerId;
 }

@@ -2,8 +2,8 @@ import { todayInIndia } from '@hiring/domain/calendar';
 import { LIMITS } from '@hiring/domain/limits';
 import { keyedHash } from '../auth/keyed-hash';
 import type { Context } from '../context';
-import { countUse, DAY_SECONDS, giveBackUses, isCounted } from '../db/counters';
-import { inTransaction } from '../db/database';
+import { countUses, DAY_SECONDS, giveBackUses, isCounted } from '../db/counters';
+import { inTransaction, onlyRow } from '../db/database';
 import type { Tie } from './queries';
 
 // Counted by the employer's number, so that deleting the account and signing in again resets nothing.
@@ -21,8 +21,10 @@ export async function takeMatchNumber(context: Context, tie: Tie): Promise<boole
   const given = givenKey(context, tie);
   const today = keyedHash(context.settings.authSecret, 'match-numbers', tie.employerPhone, todayInIndia());
   return inTransaction(context.db, async (tx) => {
-    if ((await countUse(tx, given, DAY_SECONDS)).count > 1) return true;
-    if ((await countUse(tx, today, DAY_SECONDS)).count <= LIMITS.matchNumbersPerDay) return true;
+    const count = async (key: string): Promise<number> =>
+      onlyRow(await countUses(tx, [{ key, seconds: DAY_SECONDS }])).count;
+    if ((await count(given)) > 1 || (await count(today)) <= LIMITS.matchNumbersPerDay) return true;
+
     await giveBackUses(tx, [given]);
     return false;
   });

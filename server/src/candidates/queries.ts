@@ -1,12 +1,13 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { workerColumns, type LocatedWorker } from '../applicants/worker-view';
-import { preparedOnce, type Database } from '../db/database';
+import { type Database } from '../db/database';
+import { prepared, value } from '../db/prepared';
 import { applications, type ApplicationRow } from '../db/schema/applications';
 import { employers } from '../db/schema/employers';
 import { jobs, type JobRow } from '../db/schema/jobs';
 import { matches } from '../db/schema/matches';
 import { workers } from '../db/schema/workers';
-import { isOwnJob, ownJobPlaceholders, type OwnJob } from '../jobs/queries';
+import { isOwnJob, type OwnJob } from '../jobs/queries';
 import { found, Refused } from '../refused';
 
 export interface JobAndWorker extends OwnJob {
@@ -22,7 +23,8 @@ export interface Tie {
   match: { score: number; dismissed: boolean } | null;
 }
 
-const tieQuery = preparedOnce((db) =>
+/** No row when the job or the worker does not exist. */
+export const tiesOf = prepared((db) =>
   db
     .select({
       job: { cityId: jobs.cityId, status: jobs.status },
@@ -33,15 +35,14 @@ const tieQuery = preparedOnce((db) =>
     })
     .from(jobs)
     .innerJoin(employers, eq(employers.id, jobs.employerId))
-    .innerJoin(workers, eq(workers.id, sql.placeholder('workerId')))
+    .innerJoin(workers, eq(workers.id, value('workerId')))
     .leftJoin(applications, and(eq(applications.jobId, jobs.id), eq(applications.workerId, workers.id)))
     .leftJoin(matches, and(eq(matches.jobId, jobs.id), eq(matches.workerId, workers.id)))
-    .where(isOwnJob(ownJobPlaceholders))
-    .prepare('tie'),
+    .where(isOwnJob),
 );
 
 export async function findTie(db: Database, pair: JobAndWorker): Promise<Tie> {
-  return found(await tieQuery(db).execute({ ...pair }));
+  return found(await tiesOf(db, pair));
 }
 
 /** An applicant or a match of the job. To this employer, any other worker does not exist. */

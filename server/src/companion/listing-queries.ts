@@ -1,23 +1,24 @@
 import { LIMITS } from '@hiring/domain/limits';
 import type { Inbox, ListedJobsPage, ListedJobsQuery } from '@hiring/domain/schemas/companion';
-import { and, desc, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
-import { preparedOnce, type Database } from '../db/database';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { isApplicant } from '../applicants/filters';
+import { type Database } from '../db/database';
 import { jsonRow } from '../db/json-row';
-import { NEWEST, newestFirst, readCursor, toPage } from '../db/paging';
+import { NEWEST, newestFirst, pageSize, readCursor, toPage } from '../db/paging';
+import { prepared, value, type Prepared } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import { employers } from '../db/schema/employers';
 import { jobs } from '../db/schema/jobs';
 import { videoRequests } from '../db/schema/video-requests';
-import { workers } from '../db/schema/workers';
+import { workerById } from '../matching/locks';
 import { found } from '../refused';
 
-const value = sql.placeholder;
 const poster = { employerName: employers.name, businessName: employers.businessName };
 const listedJob = { ...getTableColumns(jobs), ...poster };
 const isActive = sql`${jobs.status} = 'active'`;
 
-const activeJobs = (name: string, condition?: SQL) =>
-  preparedOnce((db) =>
+const activeJobs = (condition?: SQL) =>
+  prepared((db) =>
     db
       .select({ job: jsonRow(listedJob) })
       .from(jobs)
@@ -30,11 +31,10 @@ const activeJobs = (name: string, condition?: SQL) =>
         ),
       )
       .orderBy(desc(jobs.createdAt), desc(jobs.id))
-      .limit(value('limit'))
-      .prepare(name),
+      .limit(pageSize),
   );
-const activeAnywhere = activeJobs('active_jobs');
-const activeInCity = activeJobs('active_jobs_in_city', eq(jobs.cityId, value('cityId')));
+const activeAnywhere = activeJobs();
+const activeInCity = activeJobs(eq(jobs.cityId, value('cityId')));
 
 export async function listActiveJobs(
   db: Database,
@@ -42,7 +42,7 @@ export async function listActiveJobs(
 ): Promise<ListedJobsPage> {
   const [createdAt, id] = readCursor(cursor, newestFirst) ?? NEWEST;
   const query = cityId === undefined ? activeAnywhere : activeInCity;
-  const rows = await query(db).execute({ cityId, createdAt, id, limit: limit + 1 });
+  const rows = await query(db, { cityId, createdAt, id, limit: limit + 1 });
   return toPage(
     rows.map(({ job }) => job),
     limit,
@@ -50,36 +50,40 @@ export async function listActiveJobs(
   );
 }
 
-async function applicationsWhere(db: Database, workerId: string, kind: SQL): Promise<Inbox['applications']> {
-  const rows = await db
-    .select({ application: applications, job: jobs, poster })
-    .from(applications)
-    .innerJoin(jobs, eq(jobs.id, applications.jobId))
-    .innerJoin(employers, eq(employers.id, jobs.employerId))
-    .where(and(eq(applications.workerId, workerId), kind, isActive))
-    .orderBy(desc(applications.createdAt))
-    .limit(LIMITS.page);
-  return rows.map((row) => ({ ...row.application, jobId: row.job.id, job: { ...row.job, ...row.poster } }));
-}
-
-export async function readInbox(db: Database, workerId: string): Promise<Inbox> {
-  found(
-    await db
-      .select({ id: workers.id })
-      .from(workers)
-      .where(and(eq(workers.id, workerId), eq(workers.erased, false))),
+const applicationsWhere = (kind: SQL) =>
+  prepared((db) =>
+    db
+      .select({
+        item: jsonRow({ ...getTableColumns(applications), jobId: jobs.id, job: jsonRow(listedJob) }),
+      })
+      .from(applications)
+      .innerJoin(jobs, eq(jobs.id, applications.jobId))
+      .innerJoin(employers, eq(employers.id, jobs.employerId))
+      .where(and(eq(applications.workerId, value('workerId')), kind, isActive))
+      .orderBy(desc(applications.createdAt))
+      .limit(LIMITS.page),
   );
-  const requests = await db
-    .select({ request: videoRequests, job: jobs, poster })
+const invitesOf = applicationsWhere(eq(applications.status, 'invited'));
+const applicationsOf = applicationsWhere(isApplicant);
+
+const videoRequestsOf = prepared((db) =>
+  db
+    .select({ item: jsonRow({ ...getTableColumns(videoRequests), job: jsonRow(listedJob) }) })
     .from(videoRequests)
     .innerJoin(jobs, eq(jobs.id, videoRequests.jobId))
     .innerJoin(employers, eq(employers.id, jobs.employerId))
-    .where(and(eq(videoRequests.workerId, workerId), isActive))
+    .where(and(eq(videoRequests.workerId, value('workerId')), isActive))
     .orderBy(desc(videoRequests.createdAt))
-    .limit(LIMITS.page);
+    .limit(LIMITS.page),
+);
+
+export async function readInbox(db: Database, workerId: string): Promise<Inbox> {
+  found((await workerById(db, { workerId })).filter(({ erased }) => !erased));
+  const itemsOf = async <Item>(list: Prepared<{ item: Item }[]>): Promise<Item[]> =>
+    (await list(db, { workerId })).map(({ item }) => item);
   return {
-    invites: await applicationsWhere(db, workerId, eq(applications.status, 'invited')),
-    applications: await applicationsWhere(db, workerId, isNotNull(applications.appliedAt)),
-    videoRequests: requests.map((row) => ({ ...row.request, job: { ...row.job, ...row.poster } })),
+    invites: await itemsOf(invitesOf),
+    applications: await itemsOf(applicationsOf),
+    videoRequests: await itemsOf(videoRequestsOf),
   };
 }

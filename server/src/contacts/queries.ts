@@ -3,8 +3,9 @@ import { LIMITS } from '@hiring/domain/limits';
 import type { Contact, ContactRecord } from '@hiring/domain/schemas/contact';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { JobAndWorker } from '../candidates/queries';
-import { preparedOnce, type Database } from '../db/database';
+import { type Database } from '../db/database';
 import { jsonRow } from '../db/json-row';
+import { value, prepared } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import { contacts } from '../db/schema/contacts';
 import { found } from '../refused';
@@ -23,20 +24,20 @@ export const lastOutcome = latest(
   sql`${contacts.outcome} is not null`,
 ) as SQL<Outcome | null>;
 
-const historyQuery = preparedOnce((db) =>
+export const neverContacted = sql`${applications.workerId} not in (
+  select ${contacts.workerId} from ${contacts} where ${contacts.jobId} = ${value('jobId')})`;
+
+const historyQuery = prepared((db) =>
   db
     .select()
     .from(contacts)
-    .where(
-      and(eq(contacts.jobId, sql.placeholder('jobId')), eq(contacts.workerId, sql.placeholder('workerId'))),
-    )
+    .where(and(eq(contacts.jobId, value('jobId')), eq(contacts.workerId, value('workerId'))))
     .orderBy(desc(contacts.at), desc(contacts.id))
-    .limit(LIMITS.page)
-    .prepare('contact_history'),
+    .limit(LIMITS.page),
 );
 
 export function contactHistory(db: Database, pair: JobAndWorker): Promise<Contact[]> {
-  return historyQuery(db).execute({ ...pair });
+  return historyQuery(db, pair);
 }
 
 /** A phone's clock may be wrong, and a time in the future would stay "last" however many calls followed. */

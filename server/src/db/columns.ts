@@ -10,6 +10,6 @@ export const moment = customType<{ data: string; driverData: string }>({
 /** The database's clock, which all servers share. */
 export const now = sql`now()`;
 
-export function secondsFromNow(seconds: number): SQL {
+export function secondsFromNow(seconds: number | SQL): SQL {
   return sql`(now() + make_interval(secs => ${seconds}))`;
 }

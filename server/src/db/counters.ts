@@ -1,50 +1,54 @@
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { now, secondsFromNow } from './columns';
-import { onlyRow, type Database } from './database';
+import { type Database } from './database';
+import { preparedSql, jsonRows, value, prepared } from './prepared';
 import { counters } from './schema/counters';
 
 export const DAY_SECONDS = 86_400;
 
+export interface Window {
+  key: string;
+  seconds: number;
+}
+
 export interface Usage {
+  key: string;
   count: number;
   secondsLeft: number;
 }
 
-/** Counts one use in a window that opens at the first. The row stays locked until `tx` ends. */
-export async function countUse(tx: Database, key: string, windowSeconds: number): Promise<Usage> {
-  const lapsed = sql`(${counters.expiresAt} <= now() or ${counters.count} = 0)`;
-  return onlyRow(
-    await tx
-      .insert(counters)
-      .values({ key, count: 1, expiresAt: secondsFromNow(windowSeconds) })
-      .onConflictDoUpdate({
-        target: counters.key,
-        set: {
-          count: sql`case when ${lapsed} then 1 else ${counters.count} + 1 end`,
-          expiresAt: sql`case when ${lapsed} then excluded.expires_at else ${counters.expiresAt} end`,
-        },
-      })
-      .returning({
-        count: counters.count,
-        secondsLeft: sql`round(extract(epoch from ${counters.expiresAt} - clock_timestamp()))`.mapWith(
-          Number,
-        ),
-      }),
-  );
+const lapsed = sql`(counters.expires_at <= now() or counters.count = 0)`;
+
+// Counting and giving back both lock in key order, so that they never wait for each other.
+const upsertCounts = preparedSql<Usage>(sql`
+  insert into counters (key, count, expires_at)
+  select key, 1, ${secondsFromNow(sql`seconds`)}
+  from ${jsonRows('windows')} as windows (key text, seconds int) order by key
+  on conflict (key) do update set
+    count = case when ${lapsed} then 1 else counters.count + 1 end,
+    expires_at = case when ${lapsed} then excluded.expires_at else counters.expires_at end
+  returning key, count, extract(epoch from expires_at - clock_timestamp())::int as "secondsLeft"`);
+
+/** Counts one use in each window, which opens at its first. */
+export function countUses(db: Database, windows: Window[]): Promise<Usage[]> {
+  return upsertCounts(db, { windows: JSON.stringify(windows) });
 }
 
-export async function giveBackUses(tx: Database, keys: string[]): Promise<void> {
-  await tx
-    .update(counters)
-    .set({ count: sql`${counters.count} - 1` })
-    .where(and(inArray(counters.key, keys), gt(counters.count, 0)));
+const lowerCounts = preparedSql(sql`
+  update counters set count = count - 1
+  where key in (select key from counters where key = any(${value('keys')}) and count > 0 order by key for update)`);
+
+export async function giveBackUses(db: Database, keys: string[]): Promise<void> {
+  await lowerCounts(db, { keys });
 }
+
+const liveCounter = prepared((db) =>
+  db
+    .select({ key: counters.key })
+    .from(counters)
+    .where(and(eq(counters.key, value('key')), gt(counters.count, 0), gt(counters.expiresAt, now))),
+);
 
 export async function isCounted(db: Database, key: string): Promise<boolean> {
-  return (
-    (await db.$count(
-      counters,
-      and(eq(counters.key, key), gt(counters.count, 0), gt(counters.expiresAt, now)),
-    )) > 0
-  );
+  return (await liveCounter(db, { key })).length > 0;
 }

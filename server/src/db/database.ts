@@ -43,13 +43,3 @@ export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement returned no row');
   return row;
 }
-
-/** Builds a prepared statement once for each handle that it is used on. */
-export function preparedOnce<Statement>(build: (db: Database) => Statement): (db: Database) => Statement {
-  const statements = new WeakMap<Database, Statement>();
-  return (db) => {
-    const statement = statements.get(db) ?? build(db);
-    statements.set(db, statement);
-    return statement;
-  };
-}

@@ -12,9 +12,10 @@ const isoText = (column: Column): SQL =>
 export function jsonRow<Fields extends Record<string, Column | SQL>>(
   fields: Fields,
 ): SQL<SelectResultFields<Fields>> {
-  const pairs = Object.entries(fields).map(([name, field]) => {
+  const columns = Object.entries(fields).map(([name, field]) => {
     const isMoment = is(field, Column) && field.getSQLType().startsWith('timestamp');
-    return sql`${sql.raw(`'${name}'`)}, ${isMoment ? isoText(field) : field}`;
+    return sql`${isMoment ? isoText(field) : field} as ${sql.identifier(name)}`;
   });
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+  // Quicker than json_build_object, which looks up the type of every key in every row.
+  return sql`(select to_json(fields) from (select ${sql.join(columns, sql`, `)}) fields)`;
 }

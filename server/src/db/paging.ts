@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import { Refused } from '../refused';
 
@@ -23,6 +24,9 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodMiniType<K
     throw new Refused('invalid', { fields: { cursor: 'cursor_invalid' } });
   }
 }
+
+/** For `.limit()` in a prepared query that is run with a `limit`. */
+export const pageSize = sql.placeholder('limit');
 
 /** Takes up to `limit + 1` rows: the extra one shows that another page follows. */
 export function toPage<Row>(

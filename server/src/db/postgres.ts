@@ -1,4 +1,4 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { MIGRATIONS_DIR } from '../paths';
@@ -21,12 +21,14 @@ export function connectToPostgres(url: string, poolSize = 10): Connection {
   pool.on('error', () => {});
 
   const db = drizzle(pool);
+  // One handle for each connection, so that a transaction finds the queries that earlier ones prepared.
+  const handles = new WeakMap<pg.PoolClient, NodePgDatabase>();
   // Drizzle's own never gives the connection back when BEGIN fails, so each outage would shrink the pool.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
-    return drizzle(client)
-      .transaction(work, config)
-      .finally(() => client.release());
+    const handle = handles.get(client) ?? drizzle(client);
+    handles.set(client, handle);
+    return handle.transaction(work, config).finally(() => client.release());
   };
 
   return {

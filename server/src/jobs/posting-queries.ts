@@ -2,19 +2,40 @@ import { randomUUID } from 'node:crypto';
 import { todayInIndia } from '@hiring/domain/calendar';
 import { LIMITS } from '@hiring/domain/limits';
 import type { Job, JobChange, NewJob } from '@hiring/domain/schemas/job';
-import { jobProblems, withoutHidden, type JobFields } from '@hiring/domain/schemas/job-fields';
-import { canMoveJob } from '@hiring/domain/status';
+import { jobProblems, jobShape, withoutHidden, type JobFields } from '@hiring/domain/schemas/job-fields';
+import { canMoveJob, JOB_STATUSES, type JobStatus } from '@hiring/domain/status';
 import { eq } from 'drizzle-orm';
 import { lockEmployer } from '../account/queries';
 import { now } from '../db/columns';
 import { inTransaction, type Database } from '../db/database';
+import { valuesNamed, prepared, value } from '../db/prepared';
 import { jobs, type JobRow } from '../db/schema/jobs';
-import { rematchJob } from '../matching/job-queries';
+import { followJobChange } from '../matching/job-queries';
 import { Refused } from '../refused';
-import { countJobs, lockOwnJob, readJob, type OwnJob } from './queries';
+import { countJobs, isOwnJob, lockOwnJob, readJob, type OwnJob } from './queries';
 
-/** A change to any of these changes who matches, or whether anyone is being matched. */
-const MATCHED_ON = ['category', 'payAmount', 'payUnit', 'cityId', 'status'] as const;
+const FIELDS = valuesNamed(...(Object.keys(jobShape) as (keyof JobFields)[]));
+
+const jobById = prepared((db) =>
+  db
+    .select()
+    .from(jobs)
+    .where(eq(jobs.id, value('jobId'))),
+);
+
+const upsertDraft = prepared((db) =>
+  db
+    .insert(jobs)
+    .values({ ...FIELDS, id: value('jobId'), employerId: value('employerId') })
+    .onConflictDoUpdate({ target: jobs.id, set: { ...FIELDS, updatedAt: now }, setWhere: isOwnJob }),
+);
+
+const updateJob = prepared((db) =>
+  db
+    .update(jobs)
+    .set({ ...FIELDS, status: value('status'), updatedAt: now })
+    .where(eq(jobs.id, value('id'))),
+);
 
 function checked<Fields extends JobFields>(job: Fields, { keepsStart }: { keepsStart: boolean }): Fields {
   const fields = jobProblems(job, keepsStart ? null : todayInIndia());
@@ -31,18 +52,10 @@ export async function saveDraft(
   await inTransaction(db, async (tx) => {
     const { isNew } = await lockEmployer(tx, employerId);
     if (isNew) throw new Refused('profile_required');
-    const [existing] = await tx.select().from(jobs).where(eq(jobs.id, jobId));
+    const [existing] = await jobById(tx, { jobId });
     if (existing && (existing.employerId !== employerId || existing.status !== 'draft')) return;
 
-    const draft = checked(fields, { keepsStart: false });
-    await tx
-      .insert(jobs)
-      .values({ ...draft, id: jobId, employerId })
-      .onConflictDoUpdate({
-        target: jobs.id,
-        set: { ...draft, updatedAt: now },
-        setWhere: eq(jobs.employerId, employerId),
-      });
+    await upsertDraft(tx, { ...checked(fields, { keepsStart: false }), jobId, employerId });
   });
   return readJob(db, { employerId, jobId });
 }
@@ -55,35 +68,37 @@ async function checkMove(tx: Database, before: JobRow, after: JobRow): Promise<v
   if (active >= LIMITS.activeJobs) throw new Refused('too_many_active_jobs');
 }
 
-/** Applies the change that `changeFor` gives for the job as it stands, with the employer and job locked. */
-async function reviseJob(db: Database, job: OwnJob, changeFor: (before: JobRow) => JobChange): Promise<Job> {
+/** Applies the change if the job, once it is locked, has one of the statuses in `from`. */
+async function reviseJob(
+  db: Database,
+  job: OwnJob,
+  change: JobChange,
+  from: readonly JobStatus[],
+): Promise<Job> {
   await inTransaction(db, async (tx) => {
-    await lockEmployer(tx, job.employerId);
+    // The limit on active jobs is counted under this lock.
+    if (change.status === 'active') await lockEmployer(tx, job.employerId);
     const before = await lockOwnJob(tx, job);
-    const change = changeFor(before);
-    if (Object.keys(change).length === 0) return;
+    if (Object.keys(change).length === 0 || !from.includes(before.status)) return;
 
     const merged = { ...before, ...change };
     const after = checked(merged, {
       keepsStart: before.status !== 'draft' && merged.startDate === before.startDate,
     });
     if (after.status !== before.status) await checkMove(tx, before, after);
-    await tx
-      .update(jobs)
-      .set({ ...after, id: undefined, updatedAt: now })
-      .where(eq(jobs.id, before.id));
-    if (MATCHED_ON.some((field) => after[field] !== before[field])) await rematchJob(tx, before.id);
+    await updateJob(tx, after);
+    await followJobChange(tx, before, after);
   });
   return readJob(db, job);
 }
 
 export function changeJob(db: Database, job: OwnJob, change: JobChange): Promise<Job> {
-  return reviseJob(db, job, () => change);
+  return reviseJob(db, job, change, JOB_STATUSES);
 }
 
 /** A late repeat must not reopen a job that has been closed since. */
 export function publishJob(db: Database, job: OwnJob): Promise<Job> {
-  return reviseJob(db, job, ({ status }) => (status === 'draft' ? { status: 'active' } : {}));
+  return reviseJob(db, job, { status: 'active' }, ['draft']);
 }
 
 export async function deleteDraft(db: Database, job: OwnJob): Promise<void> {

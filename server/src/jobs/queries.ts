@@ -1,10 +1,11 @@
 import type { Job, JobsPage } from '@hiring/domain/schemas/job';
 import type { PageQuery } from '@hiring/domain/schemas/page';
 import { JOB_STATUSES, type JobStatus } from '@hiring/domain/status';
-import { and, count, desc, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { countsOf, FILTERS, isApplicant, isHired } from '../applicants/filters';
-import { preparedOnce, type Database } from '../db/database';
-import { newestFirst, NEWEST, readCursor, toPage } from '../db/paging';
+import { type Database } from '../db/database';
+import { newestFirst, NEWEST, readCursor, toPage, pageSize } from '../db/paging';
+import { value, prepared } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import { jobs, type JobRow } from '../db/schema/jobs';
 import { matches } from '../db/schema/matches';
@@ -16,21 +17,19 @@ export interface OwnJob {
   jobId: string;
 }
 
-export function isOwnJob({ employerId, jobId }: Record<keyof OwnJob, string | Placeholder>): SQL {
-  return sql`(${jobs.id} = ${jobId} and ${jobs.employerId} = ${employerId})`;
-}
+/** For a prepared query that is run with an `OwnJob`. */
+export const isOwnJob = and(eq(jobs.id, value('jobId')), eq(jobs.employerId, value('employerId')));
 
-export const ownJobPlaceholders = {
-  employerId: sql.placeholder('employerId'),
-  jobId: sql.placeholder('jobId'),
-};
+const selectOwnJob = (db: Database) => db.select().from(jobs).where(isOwnJob);
+const ownJob = prepared(selectOwnJob);
+const lockedOwnJob = prepared((tx) => selectOwnJob(tx).for('no key update'));
 
 export async function findOwnJob(db: Database, job: OwnJob): Promise<JobRow> {
-  return found(await db.select().from(jobs).where(isOwnJob(job)));
+  return found(await ownJob(db, job));
 }
 
 export async function lockOwnJob(tx: Database, job: OwnJob): Promise<JobRow> {
-  return found(await tx.select().from(jobs).where(isOwnJob(job)).for('no key update'));
+  return found(await lockedOwnJob(tx, job));
 }
 
 type Counts = Pick<Job, 'applicantCount' | 'newApplicantCount' | 'hiredCount'>;
@@ -61,38 +60,36 @@ const toJob = ({ counts, ...job }: JobRow & { counts: Counts; matchCount: number
   ...counts,
 });
 
-const jobById = preparedOnce((db) => withCounts(db).where(isOwnJob(ownJobPlaceholders)).prepare('job_by_id'));
+const jobById = prepared((db) => withCounts(db).where(isOwnJob));
 
 export async function readJob(db: Database, job: OwnJob): Promise<Job> {
-  return toJob(found(await jobById(db).execute({ ...job })));
+  return toJob(found(await jobById(db, job)));
 }
 
-const jobsOfEmployer = preparedOnce((db) =>
+const jobsOfEmployer = prepared((db) =>
   withCounts(db)
     .where(
       and(
-        eq(jobs.employerId, sql.placeholder('employerId')),
-        sql`${jobs.status} = any(${sql.placeholder('statuses')})`,
-        sql`(${jobs.createdAt}, ${jobs.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`,
+        eq(jobs.employerId, value('employerId')),
+        sql`${jobs.status} = any(${value('statuses')})`,
+        sql`(${jobs.createdAt}, ${jobs.id}) < (${value('createdAt')}, ${value('id')})`,
       ),
     )
     .orderBy(desc(jobs.createdAt), desc(jobs.id))
-    .limit(sql.placeholder('limit'))
-    .prepare('jobs_of_employer'),
+    .limit(pageSize),
 );
 
-const jobsByStatus = preparedOnce((db) =>
+const jobsByStatus = prepared((db) =>
   db
     .select({ status: jobs.status, count: count() })
     .from(jobs)
-    .where(eq(jobs.employerId, sql.placeholder('employerId')))
-    .groupBy(jobs.status)
-    .prepare('jobs_by_status'),
+    .where(eq(jobs.employerId, value('employerId')))
+    .groupBy(jobs.status),
 );
 
 export async function countJobs(db: Database, employerId: string): Promise<JobsPage['counts']> {
   const counts = { draft: 0, active: 0, filled: 0, closed: 0 };
-  for (const { status, count } of await jobsByStatus(db).execute({ employerId })) counts[status] = count;
+  for (const { status, count } of await jobsByStatus(db, { employerId })) counts[status] = count;
   return counts;
 }
 
@@ -102,7 +99,7 @@ export async function listJobs(
   { status: statuses = [...JOB_STATUSES], cursor, limit }: PageQuery & { status?: JobStatus[] },
 ): Promise<JobsPage> {
   const [createdAt, id] = readCursor(cursor, newestFirst) ?? NEWEST;
-  const rows = await jobsOfEmployer(db).execute({ employerId, statuses, createdAt, id, limit: limit + 1 });
+  const rows = await jobsOfEmployer(db, { employerId, statuses, createdAt, id, limit: limit + 1 });
   const page = toPage(rows.map(toJob), limit, (job) => [job.createdAt, job.id]);
   return { ...page, counts: await countJobs(db, employerId) };
 }

@@ -3,7 +3,8 @@ import type { Category } from '@hiring/domain/roles';
 import type { Localities, PayAsks } from '@hiring/domain/schemas/market';
 import { searchKey } from '@hiring/domain/text';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { onlyRow, preparedOnce, type Database } from '../db/database';
+import { onlyRow, type Database } from '../db/database';
+import { prepared, value } from '../db/prepared';
 import { jobs } from '../db/schema/jobs';
 import { askCounts, localityCounts } from '../db/schema/workers';
 
@@ -11,9 +12,7 @@ const SUGGESTIONS = 20;
 /** A search looks through this many of the employer's latest jobs, and of the city's commonest localities. */
 const SEARCHED = 200;
 
-const value = sql.placeholder;
-
-const asksInCity = preparedOnce((db) =>
+const asksInCity = prepared((db) =>
   db
     // One row however many amounts there are, since rows are what cost the server its time.
     .select({
@@ -21,15 +20,16 @@ const asksInCity = preparedOnce((db) =>
       askers: sql<number[] | null>`to_json(array_agg(${askCounts.workers}))`,
     })
     .from(askCounts)
-    .where(and(eq(askCounts.skill, value('category')), eq(askCounts.cityId, value('cityId'))))
-    .prepare('asks_in_city'),
+    .where(and(eq(askCounts.skill, value('category')), eq(askCounts.cityId, value('cityId')))),
 );
 
-export async function readPayAsks(
-  db: Database,
-  query: { category: Category; cityId: string },
-): Promise<PayAsks> {
-  const { amounts, askers } = onlyRow(await asksInCity(db).execute(query));
+export interface Market {
+  category: Category;
+  cityId: string;
+}
+
+export async function readPayAsks(db: Database, market: Market): Promise<PayAsks> {
+  const { amounts, askers } = onlyRow(await asksInCity(db, market));
   const asks = (amounts ?? [])
     .map((monthlyPay, at) => ({ monthlyPay, workers: askers?.[at] ?? 0 }))
     .sort((a, b) => a.monthlyPay - b.monthlyPay);
@@ -45,17 +45,16 @@ export async function readPayAsks(
   return { workers, percentiles };
 }
 
-const ownLocalities = preparedOnce((db) =>
+const ownLocalities = prepared((db) =>
   db
     .select({ name: jobs.locality })
     .from(jobs)
     .where(and(eq(jobs.employerId, value('employerId')), eq(jobs.cityId, value('cityId'))))
     .orderBy(desc(jobs.createdAt))
-    .limit(SEARCHED)
-    .prepare('own_localities'),
+    .limit(SEARCHED),
 );
 
-const commonLocalities = preparedOnce((db) => {
+const commonLocalities = prepared((db) => {
   const commonest = db
     .select()
     .from(localityCounts)
@@ -68,8 +67,7 @@ const commonLocalities = preparedOnce((db) => {
     .from(commonest)
     .where(sql`strpos(${commonest.key}, ${value('typed')}) > 0`)
     .orderBy(desc(commonest.workers), commonest.key)
-    .limit(SUGGESTIONS)
-    .prepare('common_localities');
+    .limit(SUGGESTIONS);
 });
 
 export async function suggestLocalities(
@@ -78,8 +76,8 @@ export async function suggestLocalities(
   { cityId, q = '' }: { cityId: string; q?: string },
 ): Promise<Localities> {
   const typed = searchKey(q);
-  const own = await ownLocalities(db).execute({ employerId, cityId });
-  const common = await commonLocalities(db).execute({ cityId, typed });
+  const own = await ownLocalities(db, { employerId, cityId });
+  const common = await commonLocalities(db, { cityId, typed });
 
   const byKey = new Map<string, Localities['items'][number]>();
   for (const { name, key, isOwn } of [

@@ -1,13 +1,16 @@
 import { localities, localitiesQuery, payAsks, payAsksQuery } from '@hiring/domain/schemas/market';
 import type { Context } from '../context';
 import { forEmployer, type Api } from '../http/api';
-import { readPayAsks, suggestLocalities } from './queries';
+import { payGuidance } from './pay-guidance';
+import { suggestLocalities } from './queries';
 
 export function marketRoutes(api: Api, { db }: Context): void {
+  const asksIn = payGuidance(db);
+
   api.get(
     '/pay-asks',
     { config: forEmployer, schema: { querystring: payAsksQuery, response: { 200: payAsks } } },
-    ({ query }) => readPayAsks(db, query),
+    ({ query }) => asksIn(query),
   );
 
   api.get(

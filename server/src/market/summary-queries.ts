@@ -1,11 +1,36 @@
 import { searchKey } from '@hiring/domain/text';
-import { sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../db/database';
+import { sql } from 'drizzle-orm';
+import { onlyRow, type Database } from '../db/database';
+import { jsonRows, preparedSql } from '../db/prepared';
 import type { WorkerRow } from '../db/schema/workers';
 
 type Counted = Pick<WorkerRow, 'active' | 'skills' | 'cityId' | 'monthlyPay' | 'locality'>;
 
-const json = (rows: object[]): SQL => sql`json_to_recordset(${JSON.stringify(rows)}::text::json)`;
+const askMoves = sql`${jsonRows('asks')} as move (skill text, city_id text, monthly_pay int, step int)`;
+const placeMoves = sql`${jsonRows('places')} as move (city_id text, key text, name text, step int)`;
+
+const moveCounts = preparedSql<{ emptied: boolean }>(sql`
+  with asks as (
+    insert into ask_counts (skill, city_id, monthly_pay, workers)
+    select skill, city_id, monthly_pay, sum(step) from ${askMoves}
+    group by 1, 2, 3 having sum(step) <> 0 order by 1, 2, 3
+    on conflict (skill, city_id, monthly_pay) do update set workers = ask_counts.workers + excluded.workers
+    returning workers
+  ), places as (
+    insert into locality_counts (city_id, key, name, workers)
+    select city_id, key, min(name collate "C"), sum(step) from ${placeMoves}
+    group by 1, 2 having sum(step) <> 0 order by 1, 2
+    on conflict (city_id, key) do update set workers = locality_counts.workers + excluded.workers
+    returning workers
+  )
+  select min(workers) = 0 as emptied from (table asks union all table places) moved`);
+
+const deleteEmptied = preparedSql(sql`
+  with asks as (
+    delete from ask_counts
+    where workers = 0 and (skill, city_id, monthly_pay) in (select skill, city_id, monthly_pay from ${askMoves})
+  )
+  delete from locality_counts where workers = 0 and (city_id, key) in (select city_id, key from ${placeMoves})`);
 
 /**
  * Moves the counts behind pay guidance and locality suggestions from old profiles to new ones. Rows are
@@ -27,24 +52,6 @@ export async function recount(tx: Database, before: Counted[], after: Counted[])
       name: locality,
       step,
     }));
-  const askMoves = sql`${json(asks)} as move (skill text, city_id text, monthly_pay int, step int)`;
-  const placeMoves = sql`${json(places)} as move (city_id text, key text, name text, step int)`;
-
-  await tx.execute(sql`
-    insert into ask_counts (skill, city_id, monthly_pay, workers)
-    select skill, city_id, monthly_pay, sum(step) from ${askMoves}
-    group by 1, 2, 3 having sum(step) <> 0 order by 1, 2, 3
-    on conflict (skill, city_id, monthly_pay) do update set workers = ask_counts.workers + excluded.workers`);
-  await tx.execute(sql`
-    insert into locality_counts (city_id, key, name, workers)
-    select city_id, key, min(name collate "C"), sum(step) from ${placeMoves}
-    group by 1, 2 having sum(step) <> 0 order by 1, 2
-    on conflict (city_id, key) do update set workers = locality_counts.workers + excluded.workers`);
-  if (before.length === 0) return;
-
-  await tx.execute(sql`
-    delete from ask_counts
-    where workers = 0 and (skill, city_id, monthly_pay) in (select skill, city_id, monthly_pay from ${askMoves})`);
-  await tx.execute(sql`
-    delete from locality_counts where workers = 0 and (city_id, key) in (select city_id, key from ${placeMoves})`);
+  const values = { asks: JSON.stringify(asks), places: JSON.stringify(places) };
+  if (onlyRow(await moveCounts(tx, values)).emptied) await deleteEmptied(tx, values);
 }

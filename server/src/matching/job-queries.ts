@@ -1,35 +1,38 @@
 import { isDeepStrictEqual } from 'node:util';
 import { MATCH_SCORE } from '@hiring/domain/match-score';
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepared, value } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import type { JobRow } from '../db/schema/jobs';
 import { matchBars, matches } from '../db/schema/matches';
 import { workers } from '../db/schema/workers';
-import { found } from '../refused';
 import {
-  announceWorkerReads,
+  fillList,
   inviteOfMatch,
   isInvited,
-  isListedFor,
-  isMatchOf,
-  lockJobs,
+  isListed,
   ratingColumns,
-  refill,
+  updateRating,
+  type Listed,
 } from './list-queries';
+import { announceWorkerReads } from './locks';
 import { rate } from './ranks';
 import { ratedColumns } from './search-queries';
 
-/** An erased worker keeps the score that they had, since nothing is left to work it out from. */
-async function rescoreApplications(tx: Database, job: JobRow): Promise<void> {
-  const applicants = await tx
+// An erased worker keeps the score that they had, since nothing is left to work it out from.
+const lockedApplicants = prepared((tx) =>
+  tx
     .select({ id: applications.id, matchScore: applications.matchScore, ...ratedColumns })
     .from(applications)
     .innerJoin(workers, eq(workers.id, applications.workerId))
-    .where(and(eq(applications.jobId, job.id), not(workers.erased)))
+    .where(and(eq(applications.jobId, value('jobId')), not(workers.erased)))
     .orderBy(applications.id)
-    .for('no key update', { of: applications });
-  const changes = applicants.flatMap((applicant) => {
+    .for('no key update', { of: applications }),
+);
+
+async function rescoreApplications(tx: Database, job: JobRow): Promise<void> {
+  const changes = (await lockedApplicants(tx, { jobId: job.id })).flatMap((applicant) => {
     const { score } = rate(job, applicant);
     return score === applicant.matchScore ? [] : [{ id: applicant.id, score }];
   });
@@ -40,42 +43,57 @@ async function rescoreApplications(tx: Database, job: JobRow): Promise<void> {
     where applications.id = changed.id`);
 }
 
-/** Rescores the matches that hold their place, and drops the rest for the refill to choose afresh. */
-async function rescoreMatches(tx: Database, job: JobRow): Promise<void> {
-  const listed = await tx
-    .select({
-      id: workers.id,
-      active: workers.active,
-      invited: isInvited,
-      ...ratedColumns,
-      stored: ratingColumns,
-    })
+/** On an active job only the invited hold their places. */
+const placeHolders = prepared((tx) =>
+  tx
+    .select({ workerId: workers.id, invited: isInvited, ...ratedColumns, stored: ratingColumns })
     .from(matches)
-    .innerJoin(workers, eq(workers.id, matches.workerId))
     .leftJoin(applications, inviteOfMatch)
-    .where(isListedFor(job.id));
-  const leaving: string[] = [];
-  for (const worker of listed) {
+    .innerJoin(workers, eq(workers.id, matches.workerId))
+    .where(and(isListed, workers.active, sql`(${isInvited} or ${value('status')} <> 'active')`)),
+);
+
+const deleteOtherMatches = prepared((tx) =>
+  tx.delete(matches).where(and(isListed, sql`${matches.workerId} <> all(${value('keptIds')})`)),
+);
+
+/** Rescores the matches that hold their place and still fit, drops the rest, and gives what is left. */
+async function rescoreMatches(tx: Database, job: JobRow): Promise<Listed[]> {
+  const kept: Listed[] = [];
+  for (const { workerId, invited, stored, ...worker } of await placeHolders(tx, {
+    jobId: job.id,
+    status: job.status,
+  })) {
     const rating = rate(job, worker);
-    const holdsPlace = worker.invited || job.status !== 'active';
-    if (!holdsPlace || !worker.active || rating.score < MATCH_SCORE) leaving.push(worker.id);
-    else if (!isDeepStrictEqual(rating, worker.stored)) {
-      await tx.update(matches).set(rating).where(isMatchOf(job.id, worker.id));
-    }
+    if (rating.score < MATCH_SCORE) continue;
+    if (!isDeepStrictEqual(rating, stored)) await updateRating(tx, { ...rating, jobId: job.id, workerId });
+    kept.push({ ...rating, workerId, invited });
   }
-  if (leaving.length === 0) return;
-  await tx.delete(matches).where(and(eq(matches.jobId, job.id), inArray(matches.workerId, leaving)));
+  await deleteOtherMatches(tx, { jobId: job.id, keptIds: kept.map(({ workerId }) => workerId) });
+  return kept;
 }
 
-/**
- * Recomputes a job's matches and rescores its applications, without notifications. Call it after any change
- * of status, role, pay or city. A job that is not active keeps the matches that still fit, and gains none.
- */
-export async function rematchJob(tx: Database, jobId: string): Promise<void> {
-  const job = found(await lockJobs(tx, [jobId]));
+/** Recomputes a locked job's matches and scores. One that is not active keeps the matches that still fit. */
+export async function rematchJob(tx: Database, job: JobRow): Promise<void> {
   await announceWorkerReads(tx);
   await rescoreApplications(tx, job);
-  await rescoreMatches(tx, job);
-  if (job.status === 'active') await refill(tx, job);
-  else await tx.delete(matchBars).where(eq(matchBars.jobId, jobId));
+  const kept = await rescoreMatches(tx, job);
+  if (job.status === 'active') await fillList(tx, job, kept);
+}
+
+const deleteBar = prepared((tx) => tx.delete(matchBars).where(eq(matchBars.jobId, value('id'))));
+
+const OFFER = ['category', 'payAmount', 'payUnit', 'cityId'] as const;
+
+/** Brings the matches in step with a change to a locked job, without notifications. */
+export async function followJobChange(tx: Database, before: JobRow, after: JobRow): Promise<void> {
+  const opens = before.status !== 'active' && after.status === 'active';
+  if (before.status === 'draft') {
+    if (!opens) return;
+    // A draft has no applications or matches to rescore.
+    await announceWorkerReads(tx);
+    return fillList(tx, after, []);
+  }
+  if (opens || OFFER.some((field) => after[field] !== before[field])) await rematchJob(tx, after);
+  if (before.status === 'active' && after.status !== 'active') await deleteBar(tx, after);
 }

@@ -3,9 +3,9 @@ import { POINTS, type Offer } from '@hiring/domain/match-score';
 import { monthlyPay } from '@hiring/domain/pay';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { workers } from '../db/schema/workers';
 import { jsonRow } from '../db/json-row';
-import { statement, type Statement } from '../db/statement';
+import { value, type Prepared, preparedSql } from '../db/prepared';
+import { workers } from '../db/schema/workers';
 import { cityIdsAround } from './geography';
 import type { RatedWorker } from './ranks';
 
@@ -22,7 +22,6 @@ export const ratedColumns = {
   expectedPayUnit: workers.expectedPayUnit,
 };
 
-const value = sql.placeholder;
 const offer = sql`${value('offer')}::int`;
 const cityId = sql`${value('cityId')}`;
 
@@ -62,9 +61,8 @@ const farTier = (affordable: boolean): SQL => sql`
   cross join lateral ${tier(sql`city.id`, true, affordable)} tier
   order by city.place, gap, worker_id`;
 
-function search(name: string, tiers: SQL): Statement<{ worker: FoundWorker }> {
-  return statement(
-    name,
+function search(tiers: SQL): Prepared<{ worker: FoundWorker }[]> {
+  return preparedSql(
     sql`
     with ${taken}
     select ${jsonRow({ id: workers.id, ...ratedColumns })} as worker
@@ -73,11 +71,7 @@ function search(name: string, tiers: SQL): Statement<{ worker: FoundWorker }> {
 }
 
 /** Best first. By the time a far search runs, every near worker is taken or found. */
-const SEARCHES = [
-  search('near_workers', nearTiers),
-  search('far_affordable_workers', farTier(true)),
-  search('far_dearer_workers', farTier(false)),
-];
+const SEARCHES = [search(nearTiers), search(farTier(true)), search(farTier(false))];
 
 /**
  * The best workers who are free to become matches, for that many places: near ones by score and then pay

@@ -1,27 +1,25 @@
 import { LIMITS } from '@hiring/domain/limits';
 import { MATCH_SCORE, POINTS } from '@hiring/domain/match-score';
-import { and, eq, inArray, lt, not, sql, type SQL } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { inTransaction, onlyRow, type Database } from '../db/database';
+import { value, preparedSql, prepared } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import type { JobRow } from '../db/schema/jobs';
-import { matchBars, matches } from '../db/schema/matches';
-import { workers, type WorkerRow } from '../db/schema/workers';
+import { matches } from '../db/schema/matches';
+import { type WorkerRow } from '../db/schema/workers';
 import { notify, type News } from '../notifications/notify';
 import type { Task } from '../queue/task';
 import { nearbyCityIds } from './geography';
 import {
-  addMatches,
-  announceWorkerReads,
   barOf,
-  isMatchOf,
   leaveMatches,
-  lockJobs,
   readList,
-  saveBar,
-  waitForWorkerReads,
+  settleList,
+  takeOffList,
+  updateRating,
   type Listed,
 } from './list-queries';
+import { workerById, lockJobs, announceWorkerReads, waitForWorkerReads } from './locks';
 import { inListOrder, rankOf, rate } from './ranks';
 import { findBestWorkers, type FoundWorker } from './search-queries';
 
@@ -31,59 +29,57 @@ export const workerChanged: Task<{ workerId: string }> = { name: 'worker-changed
 // Few enough that an employer never waits long for their own job.
 const JOBS_PER_TRANSACTION = 20;
 
-async function readWorker(db: Database, id: string): Promise<WorkerRow> {
-  return onlyRow(await db.select().from(workers).where(eq(workers.id, id)));
+async function readWorker(db: Database, workerId: string): Promise<WorkerRow> {
+  return onlyRow(await workerById(db, { workerId }));
 }
 
-/** Lists whose bar the worker would beat from that place. The first test bounds the index range. */
-function beatenFrom(worker: WorkerRow, near: boolean, placePoints: number): SQL | undefined {
+/** Lists whose bar the worker would beat from that place. The first test of the bar bounds the index range. */
+function listsBeatenFrom(place: SQL, near: boolean, placePoints: number): SQL {
   const rank = rankOf({ near, score: POINTS.skill + placePoints });
-  return and(
-    inArray(matchBars.category, worker.active ? worker.skills : []),
-    lt(matchBars.bar, rank + POINTS.pay),
-    sql`(${matchBars.bar} < ${rank} or ${matchBars.monthlyPay} >= ${worker.monthlyPay})`,
-  );
+  return sql`
+    select job_id from match_bars
+    where ${place} and category = any(${value('skills')}) and bar < ${sql.raw(String(rank + POINTS.pay))}
+      and (bar < ${sql.raw(String(rank))} or monthly_pay >= ${value('monthlyPay')})`;
 }
+
+const touchedJobs = preparedSql<{ job_id: string }>(sql`
+  select job_id from applications where worker_id = ${value('id')} and job_id is not null
+  union select job_id from matches where worker_id = ${value('id')} and not dismissed
+  union ${listsBeatenFrom(sql`city_id = ${value('cityId')}`, true, POINTS.sameCity)}
+  union ${listsBeatenFrom(sql`city_id = any(${value('nearby')})`, true, POINTS.nearby)}
+  union ${listsBeatenFrom(sql`true`, false, 0)}
+  order by job_id`);
 
 /** The jobs that hold the worker, or that the worker may enter, in id order. */
 async function jobIdsTouchedBy(db: Database, worker: WorkerRow): Promise<string[]> {
-  const lists = (...conditions: (SQL | undefined)[]) =>
-    db
-      .select({ jobId: matchBars.jobId })
-      .from(matchBars)
-      .where(and(...conditions));
-  const rows = await union(
-    db.select({ jobId: applications.jobId }).from(applications).where(eq(applications.workerId, worker.id)),
-    db
-      .select({ jobId: matches.jobId })
-      .from(matches)
-      .where(and(eq(matches.workerId, worker.id), not(matches.dismissed))),
-    lists(eq(matchBars.cityId, worker.cityId), beatenFrom(worker, true, POINTS.sameCity)),
-    lists(inArray(matchBars.cityId, nearbyCityIds(worker)), beatenFrom(worker, true, POINTS.nearby)),
-    lists(beatenFrom(worker, false, 0)),
-  );
-  return rows.flatMap(({ jobId }) => jobId ?? []).sort();
+  const skills = worker.active ? worker.skills : [];
+  const rows = await touchedJobs(db, { ...worker, skills, nearby: nearbyCityIds(worker) });
+  return rows.map((row) => row.job_id);
 }
 
 /** A match whose rank fell gives way, like any last match, to a worker who is now strictly better. */
 async function rescoreMatch(tx: Database, job: JobRow, worker: WorkerRow, listed: Listed): Promise<void> {
   const rating = rate(job, worker);
-  await tx.update(matches).set(rating).where(isMatchOf(job.id, worker.id));
+  await updateRating(tx, { ...rating, jobId: job.id, workerId: worker.id });
   if (job.status !== 'active' || listed.invited || rankOf(rating) === rankOf(listed)) return;
-  if (rankOf(rating) < rankOf(listed)) {
-    const [rival] = await findBestWorkers(tx, job, 1);
-    if (rival && rankOf(rate(job, rival)) > rankOf(rating))
-      await admit(tx, job, rival, await readList(tx, job.id));
-  }
-  await saveBar(tx, job);
+
+  const list = await readList(tx, job.id);
+  const [rival] = rankOf(rating) < rankOf(listed) ? await findBestWorkers(tx, job, 1) : [];
+  if (rival && rankOf(rate(job, rival)) > rankOf(rating)) await admit(tx, job, rival, list);
+  else await settleList(tx, job, list);
 }
 
 /** On a full list the newcomer takes the place of the last match who is not invited. */
 async function admit(tx: Database, job: JobRow, worker: FoundWorker, list: Listed[]): Promise<void> {
-  const last = inListOrder(list).findLast(({ invited }) => !invited);
-  if (last && list.length >= LIMITS.matchesPerJob)
-    await tx.delete(matches).where(isMatchOf(job.id, last.workerId));
-  await addMatches(tx, job, [worker]);
+  const isFull = list.length >= LIMITS.matchesPerJob;
+  const last = isFull ? inListOrder(list).findLast(({ invited }) => !invited) : undefined;
+  if (last) await takeOffList(tx, job.id, last.workerId);
+  await settleList(
+    tx,
+    job,
+    list.filter((listed) => listed !== last),
+    [worker],
+  );
 }
 
 /** Says whether the worker became a match of this locked job. */
@@ -97,24 +93,40 @@ async function placeWorker(tx: Database, job: JobRow, worker: WorkerRow): Promis
     await rescoreMatch(tx, job, worker, listed);
   } else if (job.status === 'active' && rankOf(rating) > barOf(list)) {
     await admit(tx, job, worker, list);
-    await saveBar(tx, job);
+
     return true;
   }
   return false;
 }
 
+const applicationsAmong = prepared((tx) =>
+  tx
+    .select()
+    .from(applications)
+    .where(
+      and(eq(applications.workerId, value('workerId')), sql`${applications.jobId} = any(${value('jobIds')})`),
+    ),
+);
+
+const dismissalsAmong = prepared((tx) =>
+  tx
+    .select({ jobId: matches.jobId })
+    .from(matches)
+    .where(
+      and(
+        eq(matches.workerId, value('workerId')),
+        sql`${matches.jobId} = any(${value('jobIds')})`,
+        matches.dismissed,
+      ),
+    ),
+);
+
 async function matchToJobs(tx: Database, workerId: string, jobIds: string[]): Promise<void> {
   const locked = await lockJobs(tx, jobIds);
   await announceWorkerReads(tx);
   const worker = await readWorker(tx, workerId);
-  const applied = await tx
-    .select()
-    .from(applications)
-    .where(and(eq(applications.workerId, workerId), inArray(applications.jobId, jobIds)));
-  const dismissed = await tx
-    .select({ jobId: matches.jobId })
-    .from(matches)
-    .where(and(eq(matches.workerId, workerId), inArray(matches.jobId, jobIds), matches.dismissed));
+  const applied = await applicationsAmong(tx, { workerId, jobIds });
+  const dismissed = await dismissalsAmong(tx, { workerId, jobIds });
 
   const news: News[] = [];
   for (const job of locked) {

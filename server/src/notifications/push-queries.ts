@@ -1,7 +1,8 @@
 import type { Language } from '@hiring/domain/language';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { now, secondsFromNow } from '../db/columns';
-import { inTransaction, type Database } from '../db/database';
+import { now } from '../db/columns';
+import { inTransaction, onlyRow, type Database } from '../db/database';
+import { prepared, value, preparedSql } from '../db/prepared';
 import { employers } from '../db/schema/employers';
 import { jobs } from '../db/schema/jobs';
 import { notifications } from '../db/schema/notifications';
@@ -22,49 +23,59 @@ export interface Delivery extends Burst {
 /** One task for each device, so that a retry never repeats a push that another device received. */
 export const sendPush: Task<Delivery> = { name: 'send-push' };
 
+// The lock lets one server at a time gather, and keeps tasks from being queued for a deleted account.
+const lockedToggles = prepared((tx) =>
+  tx
+    .select({ notifyMatches: employers.notifyMatches, notifyApplicants: employers.notifyApplicants })
+    .from(employers)
+    .where(eq(employers.id, value('employerId')))
+    .for('no key update'),
+);
+
+const ofBurst = and(eq(notifications.jobId, value('jobId')), eq(notifications.kind, value('kind')));
+const isWaiting = and(ofBurst, notifications.awaitsPush);
+
+const burstState = preparedSql<{ waiting: boolean; secondsSincePush: number | null }>(sql`
+  select exists (select from notifications where ${isWaiting}) as waiting, (
+    select extract(epoch from now() - max(pushed_at))::float8 from notifications where ${ofBurst} and not awaits_push
+  ) as "secondsSincePush"`);
+
+const takeWaiting = prepared((tx) =>
+  tx
+    .update(notifications)
+    .set({ awaitsPush: false, pushedAt: now })
+    .where(isWaiting)
+    .returning({ workerId: notifications.workerId, read: notifications.read }),
+);
+
+const devicesOf = prepared((tx) =>
+  tx
+    .select({ deviceId: pushTokens.id })
+    .from(pushTokens)
+    .where(eq(pushTokens.employerId, value('employerId'))),
+);
+
 /** Turns the news that awaits a push into one push, or waits until the last one is `gapSeconds` old. */
 export async function gatherBurst(db: Database, burst: Burst, gapSeconds: number): Promise<void> {
-  const { employerId, jobId, kind } = burst;
   await inTransaction(db, async (tx) => {
-    const toggle = kind === 'new_match' ? employers.notifyMatches : employers.notifyApplicants;
-    // The lock lets one server at a time gather, and keeps tasks from being queued for a deleted account.
-    const [employer] = await tx
-      .select({ wantsPush: toggle })
-      .from(employers)
-      .where(eq(employers.id, employerId))
-      .for('no key update');
-    if (!employer) return;
+    const [toggles] = await lockedToggles(tx, burst);
+    if (!toggles) return;
+    const { waiting, secondsSincePush } = onlyRow(await burstState(tx, burst));
+    if (!waiting) return;
 
-    const ofBurst = and(eq(notifications.jobId, jobId), eq(notifications.kind, kind));
-    const waiting = and(ofBurst, eq(notifications.awaitsPush, true));
-    if ((await tx.$count(notifications, waiting)) === 0) return;
-    const justPushed = and(
-      ofBurst,
-      eq(notifications.awaitsPush, false),
-      gt(notifications.pushedAt, secondsFromNow(-gapSeconds)),
-    );
-    const [last] = await tx
-      .select({ secondsAgo: sql`extract(epoch from now() - ${notifications.pushedAt})`.mapWith(Number) })
-      .from(notifications)
-      .where(justPushed)
-      .limit(1);
-    if (last && gapSeconds > 0) {
-      const delaySeconds = Math.ceil(gapSeconds - last.secondsAgo);
-      return enqueue(tx, groupPushes, burst, { key: `${jobId} ${kind}`, delaySeconds });
+    if (gapSeconds > 0 && secondsSincePush !== null && secondsSincePush < gapSeconds) {
+      const delaySeconds = Math.ceil(gapSeconds - secondsSincePush);
+      return enqueue(tx, groupPushes, burst, { key: `${burst.jobId} ${burst.kind}`, delaySeconds });
     }
 
-    const taken = await tx
-      .update(notifications)
-      .set({ awaitsPush: false, pushedAt: now })
-      .where(waiting)
-      .returning({ workerId: notifications.workerId, read: notifications.read });
-    const unread = taken.filter(({ read }) => !read);
-    if (!employer.wantsPush || unread.length === 0) return;
+    const taken = await takeWaiting(tx, burst);
+    const wantsPush = burst.kind === 'new_match' ? toggles.notifyMatches : toggles.notifyApplicants;
 
-    const devices = await tx
-      .select({ deviceId: pushTokens.id })
-      .from(pushTokens)
-      .where(eq(pushTokens.employerId, employerId));
+    const unread = taken.filter(({ read }) => !read);
+    if (!wantsPush || unread.length === 0) return;
+
+    const devices = await devicesOf(tx, burst);
+
     const news = {
       ...burst,
       count: unread.length,

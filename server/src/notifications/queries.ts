@@ -1,16 +1,17 @@
 import type { NotificationsPage } from '@hiring/domain/schemas/notification';
 import type { PageQuery } from '@hiring/domain/schemas/page';
 import { and, count, desc, eq, getTableColumns, inArray, not, sql } from 'drizzle-orm';
-import { inTransaction, onlyRow, preparedOnce, type Database } from '../db/database';
-import { NEWEST, newestFirst, readCursor, toPage } from '../db/paging';
+import { inTransaction, onlyRow, type Database } from '../db/database';
+import { NEWEST, newestFirst, pageSize, readCursor, toPage } from '../db/paging';
+import { value, prepared } from '../db/prepared';
 import { jobs } from '../db/schema/jobs';
 import { notifications } from '../db/schema/notifications';
 import { workers } from '../db/schema/workers';
 
-const own = eq(notifications.employerId, sql.placeholder('employerId'));
+const own = eq(notifications.employerId, value('employerId'));
 const ownUnread = and(own, not(notifications.read));
 
-const pageQuery = preparedOnce((db) =>
+const pageQuery = prepared((db) =>
   db
     .select({ ...getTableColumns(notifications), jobTitle: jobs.title, workerName: workers.name })
     .from(notifications)
@@ -19,16 +20,15 @@ const pageQuery = preparedOnce((db) =>
     .where(
       and(
         own,
-        sql`(${notifications.createdAt}, ${notifications.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`,
+        sql`(${notifications.createdAt}, ${notifications.id}) < (${value('createdAt')}, ${value('id')})`,
       ),
     )
     .orderBy(desc(notifications.createdAt), desc(notifications.id))
-    .limit(sql.placeholder('limit'))
-    .prepare('notifications_page'),
+    .limit(pageSize),
 );
 
-const unreadQuery = preparedOnce((db) =>
-  db.select({ unreadCount: count() }).from(notifications).where(ownUnread).prepare('notifications_unread'),
+const unreadQuery = prepared((db) =>
+  db.select({ unreadCount: count() }).from(notifications).where(ownUnread),
 );
 
 export async function listNotifications(
@@ -37,10 +37,10 @@ export async function listNotifications(
   { cursor, limit }: PageQuery,
 ): Promise<NotificationsPage> {
   const [createdAt, id] = readCursor(cursor, newestFirst) ?? NEWEST;
-  const rows = await pageQuery(db).execute({ employerId, createdAt, id, limit: limit + 1 });
+  const rows = await pageQuery(db, { employerId, createdAt, id, limit: limit + 1 });
   return {
     ...toPage(rows, limit, (row) => [row.createdAt, row.id]),
-    ...onlyRow(await unreadQuery(db).execute({ employerId })),
+    ...onlyRow(await unreadQuery(db, { employerId })),
   };
 }
 

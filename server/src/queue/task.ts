@@ -19,12 +19,12 @@ interface Timing {
   key?: string;
 }
 
-/** Has pg-boss run its statement on a Drizzle handle, and so inside that handle's transaction. */
+/** Has pg-boss run its insert, prepared, on a Drizzle handle, and so inside that handle's transaction. */
 function through(tx: Database): PgBoss.Db {
   return {
     executeSql: (text, values) =>
       tx._.session
-        .prepareQuery({ sql: text, params: values }, undefined, undefined, false)
+        .prepareQuery({ sql: text, params: values }, undefined, 'enqueue', false)
         .execute() as Promise<{ rows: unknown[] }>,
   };
 }

@@ -2,7 +2,6 @@ import type { Category } from '@hiring/domain/roles';
 import { boolean, index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, now } from '../columns';
 import { jobs } from './jobs';
-import { workers } from './workers';
 
 /**
  * Changed only while the job's row is locked. A worker who applies leaves this table. A dismissed one stays,
@@ -15,9 +14,9 @@ export const matches = pgTable(
     jobId: uuid('job_id')
       .notNull()
       .references(() => jobs.id, { onDelete: 'cascade' }),
-    workerId: uuid('worker_id')
-      .notNull()
-      .references(() => workers.id),
+    /** No foreign key: a worker's row is never deleted, and checking would lock fifty of them at each publish. */
+    workerId: uuid('worker_id').notNull(),
+
     score: smallint('score').notNull(),
     near: boolean('near').notNull(),
     distanceKm: integer('distance_km'),
