@@ -77,6 +77,8 @@ export async function buildApp({
     encodings: ['br', 'gzip'],
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
     globalDecompression: false,
+    // A page of any list is smaller, and compressing it in one call costs less time and memory than a stream.
+    syncThreshold: 64 * 1024,
   });
   await guardRoutes(api, context);
   await describeRoutes(api);
