@@ -20,12 +20,15 @@ void i18n.init({
 
 export type Translate = TFunction;
 
-/** Remembers strings that take no values, since every render looks up dozens of them. */
+/** Remembers the strings that take no values, or only numbers, since every render looks up dozens of them. */
 function translatorFor(language: Language): Translate {
   const translate = i18n.getFixedT(language) as (key: string, values?: object) => string;
   const known: Record<string, string> = {};
-  return ((key: string, values?: object) =>
-    values ? translate(key, values) : (known[key] ??= translate(key))) as Translate;
+  return ((key: string, values: object = {}) => {
+    const given = Object.values(values);
+    if (given.some((value) => typeof value !== 'number')) return translate(key, values);
+    return (known[key + JSON.stringify(values)] ??= translate(key, values));
+  }) as Translate;
 }
 
 const translators: Record<Language, Translate> = { en: translatorFor('en'), hi: translatorFor('hi') };

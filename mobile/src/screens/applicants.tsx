@@ -34,7 +34,7 @@ export function ApplicantsTab({ job, onSeeMatches }: { job: Job; onSeeMatches: (
   const list = useApplicants(job, state.view);
   const selection = useSelection();
   const [narrowing, setNarrowing] = useState(false);
-  const { listProps, onSummaryLayout } = useListScroll<Item>(list.listKey);
+  const { listProps, onSummaryLayout, isInSight } = useListScroll<Item>(list.listKey);
   const { rows, counts, arrivals, pages } = list;
 
   const items = useMemo<Item[]>(() => [CONTROLS, ...rows], [rows]);
@@ -42,6 +42,7 @@ export function ApplicantsTab({ job, onSeeMatches }: { job: Job; onSeeMatches: (
     ({ jobId, workerId }: Applicant) => navigation.navigate('Worker', { jobId, workerId }),
     [navigation],
   );
+  const narrow = useCallback(() => setNarrowing(true), []);
   const summary = useMemo(() => <JobSummary job={job} />, [job]);
 
   return (
@@ -55,18 +56,14 @@ export function ApplicantsTab({ job, onSeeMatches }: { job: Job; onSeeMatches: (
         {...listProps}
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item }) =>
+        renderItem={({ item, index }) =>
           item === CONTROLS ? (
-            <ListControls
-              state={state}
-              counts={counts}
-              selection={selection}
-              onNarrow={() => setNarrowing(true)}
-            />
+            <ListControls state={state} counts={counts} selection={selection} onNarrow={narrow} />
           ) : (
             <ApplicantRow
               job={job}
               applicant={item}
+              inSight={isInSight(index)}
               checked={selection.ids?.has(item.id)}
               onPress={selection.ids ? selection.toggle : open}
             />

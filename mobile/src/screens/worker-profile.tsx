@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { JobGone } from '@/components/applicants/JobGone';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -27,6 +27,9 @@ export function WorkerProfileScreen({ route, navigation }: ScreenProps<'Worker'>
   const trail = useTrail(jobId, workerId);
   // On a small phone the buttons and the keyboard together would leave the note no room.
   const typing = useKeyboardOpen();
+  // What is read first is painted first; the video and the buttons follow in the next frames.
+  const brief = useDeferredValue(false, true);
+
   const isJobGone = jobQuery.error?.isPassing === false;
   const isWorkerGone = query.error?.isPassing === false;
   const job = isJobGone ? undefined : jobQuery.data;
@@ -51,7 +54,7 @@ export function WorkerProfileScreen({ route, navigation }: ScreenProps<'Worker'>
     return (
       <>
         <FilledOffer job={job} />
-        <WorkerDetails job={job} candidate={candidate} />
+        <WorkerDetails job={job} candidate={candidate} brief={brief} />
         <FailureNotice failure={query.error} onRetry={() => void query.refetch()} />
       </>
     );
@@ -77,6 +80,7 @@ export function WorkerProfileScreen({ route, navigation }: ScreenProps<'Worker'>
       }
       footer={
         !typing &&
+        !brief &&
         (trail ?? actions) && (
           <>
             {trail && <Pager trail={trail} onOpen={open} />}

@@ -9,6 +9,7 @@ import { currentSession } from '@/state/session';
 const MAX_CHARACTERS = 1_000_000;
 const MAX_PAGES = 10;
 const MAX_ROWS = 500;
+const WRITE_AFTER_MS = 200;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
@@ -50,7 +51,9 @@ function serialize({ buster, timestamp, clientState }: PersistedClient): string 
 export function storedCacheOf(employerId: string): Omit<PersistQueryClientOptions, 'queryClient'> {
   const persister = createAsyncStoragePersister({
     key: stored.cache.name,
-    serialize,
+    // Most writes start with a tap, whose answer comes first. A timer, since no frame comes in the background.
+    serialize: (client) =>
+      new Promise((resolve) => setTimeout(() => resolve(serialize(client)), WRITE_AFTER_MS)),
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),

@@ -1,7 +1,7 @@
 import { isInFilter } from '@hiring/domain/applicant-view';
 import type { Applicant } from '@hiring/domain/schemas/application';
 import type { Job } from '@hiring/domain/schemas/job';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ContactButtons } from '@/components/contact/ContactButtons';
 import { LastContact } from '@/components/contact/LastContact';
@@ -42,7 +42,7 @@ function Row({ job, applicant, checked, onPress }: Props): ReactElement {
 }
 
 // A job's counts change with every decision, and a row shows none of them.
-export const ApplicantRow = memo(
+const SteadyRow = memo(
   Row,
   (a, b) =>
     a.applicant === b.applicant &&
@@ -50,5 +50,11 @@ export const ApplicantRow = memo(
     a.onPress === b.onPress &&
     a.job.updatedAt === b.job.updatedAt,
 );
+
+/** A row that is out of sight takes on its next applicant after those in sight have been painted. */
+export function ApplicantRow({ inSight, applicant, ...props }: Props & { inSight: boolean }): ReactElement {
+  const earlier = useDeferredValue(applicant);
+  return <SteadyRow {...props} applicant={inSight ? applicant : earlier} />;
+}
 
 const styles = StyleSheet.create({ row: { paddingHorizontal: space.lg, paddingBottom: space.md } });

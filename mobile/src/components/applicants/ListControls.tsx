@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { colors, radius, space } from '@/constants/tokens';
-import type { Selection } from '@/hooks/applicants/useSelection';
 import type { ViewState } from '@/hooks/applicants/useApplicantView';
+import type { Selection } from '@/hooks/applicants/useSelection';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { FilterChips } from './FilterChips';
@@ -32,7 +32,7 @@ export function ListControls({ state, counts, selection, onNarrow }: Props): Rea
 
   return (
     <View style={[layout.stack, styles.controls]}>
-      <FilterChips value={view.filter} counts={counts} onChange={(filter) => change({ filter })} />
+      <FilterChips value={view.filter} counts={counts} onChange={change} />
       <View style={layout.row}>
         <SearchBox value={typed} onChange={setTyped} />
         <IconButton

@@ -1,5 +1,5 @@
 import { LIMITS } from '@hiring/domain/limits';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,13 +7,12 @@ import { Input } from '@/components/ui/Input';
 import { colors, size, space, typography } from '@/constants/tokens';
 import { useText } from '@/hooks/useText';
 
-export function SearchBox({
-  value,
-  onChange,
-}: {
+interface Props {
   value: string;
   onChange: (text: string) => void;
-}): ReactElement {
+}
+
+export const SearchBox = memo(function SearchBox({ value, onChange }: Props): ReactElement {
   const t = useText();
   return (
     <Input
@@ -40,7 +39,7 @@ export function SearchBox({
       style={styles.text}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, type Color } from '@/constants/tokens';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { radius, space, type Color } from '@/constants/tokens';
+import { fills } from './paints';
 import { Text } from './Text';
 
 const TONES = {
@@ -14,17 +15,27 @@ const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-export function Badge({ label, tone = 'plain' }: { label: string; tone?: Tone }): ReactElement {
-  const [fill, ink] = TONES[tone];
-  return (
-    <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
-      <Text variant="badge" color={ink}>
-        {label}
-      </Text>
-    </View>
-  );
+interface Props {
+  label: string;
+  tone?: Tone;
+  style?: StyleProp<TextStyle>;
 }
 
+export const Badge = memo(function Badge({ label, tone = 'plain', style }: Props): ReactElement {
+  const [fill, ink] = TONES[tone];
+  return (
+    <Text variant="badge" color={ink} style={[styles.badge, fills[fill], style]}>
+      {label}
+    </Text>
+  );
+});
+
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.sm },
+  badge: {
+    flexShrink: 0,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.sm,
+  },
 });

@@ -1,19 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, size, space, type Color } from '@/constants/tokens';
+import { fills } from './paints';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 
+interface Look {
+  fill?: Color;
+  ink: Color;
+  outlined?: boolean;
+}
+
 const VARIANTS = {
   primary: { fill: 'navy', ink: 'onNavy' },
-  outline: { fill: 'card', ink: 'navy', border: 'navy' },
+  outline: { fill: 'card', ink: 'navy', outlined: true },
   grey: { fill: 'grey', ink: 'text' },
   good: { fill: 'good', ink: 'onNavy' },
   danger: { fill: 'danger', ink: 'onNavy' },
   onNavy: { fill: 'raisedOnNavy', ink: 'onNavy' },
   link: { ink: 'navy' },
   disabled: { fill: 'hairline', ink: 'secondary' },
-} satisfies Record<string, { fill?: Color; ink: Color; border?: Color }>;
+} satisfies Record<string, Look>;
 
 interface Props extends Omit<TapProps, 'children'> {
   label: string;
@@ -36,8 +43,7 @@ export function Button({
   style,
   ...props
 }: Props): ReactElement {
-  const { fill, ink, border }: { fill?: Color; ink: Color; border?: Color } =
-    VARIANTS[disabled && variant !== 'link' ? 'disabled' : variant];
+  const { fill, ink, outlined }: Look = VARIANTS[disabled && variant !== 'link' ? 'disabled' : variant];
   return (
     <Tap
       aria-label={label}
@@ -47,8 +53,8 @@ export function Button({
       style={[
         styles.button,
         compact ? styles.compact : styles.full,
-        fill && { backgroundColor: colors[fill] },
-        border && { borderWidth: 2, borderColor: colors[border] },
+        fill && fills[fill],
+        outlined && styles.outlined,
         style,
       ]}
     >
@@ -69,6 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     maxWidth: '100%',
   },
+  outlined: { borderWidth: 2, borderColor: colors.navy },
   full: { minHeight: size.control, borderRadius: radius.lg, paddingHorizontal: space.lg },
   compact: { borderRadius: radius.md, paddingHorizontal: space.md },
 });

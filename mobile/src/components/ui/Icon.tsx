@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
-import { colors, type Color } from '@/constants/tokens';
+import { memo, type ReactElement } from 'react';
+import { type Color } from '@/constants/tokens';
+import { inks } from './paints';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -11,6 +12,6 @@ interface Props {
 }
 
 /** Decoration only: whatever holds an icon names itself. */
-export function Icon({ name, size = 22, color = 'navy' }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+export const Icon = memo(function Icon({ name, size = 22, color = 'navy' }: Props): ReactElement {
+  return <Ionicons aria-hidden name={name} size={size} style={inks[color]} />;
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space, type Color } from '@/constants/tokens';
 import { Icon, type IconName } from './Icon';
@@ -13,7 +13,7 @@ interface Props extends Omit<TapProps, 'children'> {
   dot?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   variant = 'outlined',
@@ -29,7 +29,7 @@ export function IconButton({
       {dot && <View style={styles.dot} />}
     </Tap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

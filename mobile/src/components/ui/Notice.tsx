@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '@/constants/tokens';
+import { radius, space } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/device/useAnnouncement';
 import { useText } from '@/hooks/useText';
 import { Button } from './Button';
 import { layout } from './layout';
+import { fills } from './paints';
 import { Text } from './Text';
 
 const TONES = {
@@ -25,7 +26,7 @@ export function Notice({ message, tone = 'info', action }: Props): ReactElement 
   const [fill, ink] = TONES[tone];
   useAnnouncement(tone === 'bad' ? message : null);
   return (
-    <View style={[layout.wrap, styles.notice, { backgroundColor: colors[fill] }]}>
+    <View style={[layout.wrap, styles.notice, fills[fill]]}>
       <Text role={tone === 'bad' ? 'alert' : undefined} variant="small" color={ink} style={styles.message}>
         {message}
       </Text>

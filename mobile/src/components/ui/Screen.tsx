@@ -5,6 +5,7 @@ import { ChangesNotice } from '@/components/applicants/ChangesNotice';
 import { colors, space, type Color } from '@/constants/tokens';
 import { layout } from './layout';
 import { OfflineBanner } from './OfflineBanner';
+import { fills } from './paints';
 import { ToastBar } from './ToastBar';
 
 interface Props {
@@ -33,7 +34,7 @@ export function Screen({
   const { top, bottom } = useSafeAreaInsets();
   return (
     // Android draws edge to edge and no longer resizes for the keyboard, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: colors[background] }]}>
+    <KeyboardAvoidingView behavior="padding" style={[layout.fill, fills[background]]}>
       <View style={{ paddingTop: top, backgroundColor: colors[headerBackground] }}>{header}</View>
       <OfflineBanner />
       <ChangesNotice />

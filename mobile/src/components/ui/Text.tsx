@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { colors, typography, type Color } from '@/constants/tokens';
+import { typography, type Color } from '@/constants/tokens';
+import { inks } from './paints';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -10,7 +11,7 @@ interface Props extends TextProps {
 }
 
 /** All text in the app. It shrinks in a row, so that long words wrap instead of pushing others out. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   bold,
@@ -24,14 +25,14 @@ export function Text({
       style={[
         styles.base,
         styles[variant],
-        { color: colors[color] },
+        inks[color],
         bold && styles.bold,
         centered && styles.centered,
         style,
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...typography,

@@ -2,7 +2,7 @@ import { fitOf, POINTS, STRONG_SCORE } from '@hiring/domain/match-score';
 import { payGap } from '@hiring/domain/pay';
 import type { Candidate } from '@hiring/domain/schemas/candidate';
 import type { Job } from '@hiring/domain/schemas/job';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -12,7 +12,13 @@ import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 
 /** "Why 85%": the three parts of the score in words. */
-export function ScoreReasons({ job, candidate }: { job: Job; candidate: Candidate }): ReactElement {
+export const ScoreReasons = memo(function ScoreReasons({
+  job,
+  candidate,
+}: {
+  job: Job;
+  candidate: Candidate;
+}): ReactElement {
   const t = useText();
   const format = useFormat();
   const { worker, near, distanceKm } = candidate;
@@ -59,6 +65,6 @@ export function ScoreReasons({ job, candidate }: { job: Job; candidate: Candidat
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ points: { flexShrink: 0 } });

@@ -90,16 +90,12 @@ export function WorkerCard({
         )}
         <View style={layout.fill}>
           <View style={styles.heading}>
-            <View style={styles.name}>
-              <Text variant="title" color={worker.erased ? 'secondary' : 'text'} style={styles.breakable}>
-                {name}
-              </Text>
-              {hasVideo && <Icon name="videocam-outline" size={18} />}
-            </View>
+            <Text variant="title" color={worker.erased ? 'secondary' : 'text'} style={styles.name}>
+              {name}
+            </Text>
+            {hasVideo && <Icon name="videocam-outline" size={18} />}
             {!worker.erased && (
-              <View style={styles.end}>
-                <Badge tone={score >= STRONG_SCORE ? 'good' : 'plain'} label={match} />
-              </View>
+              <Badge tone={score >= STRONG_SCORE ? 'good' : 'plain'} label={match} style={styles.end} />
             )}
           </View>
           <Text variant="small" color="secondary">
@@ -139,17 +135,10 @@ const styles = StyleSheet.create({
   marked: { borderColor: colors.navy },
   top: { flexDirection: 'row', gap: space.md, padding: space.md, paddingBottom: space.xs },
   box: { backgroundColor: colors.card },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.xs },
-  name: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: '45%',
-    gap: space.xs,
-  },
-  // Lets a browser break a single long word, as a phone does.
-  breakable: { minWidth: 0 },
+  // The score moves under a long name, instead of squeezing it.
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  name: { maxWidth: '100%' },
+
   end: { marginLeft: 'auto', maxWidth: '100%' },
   bottom: { paddingHorizontal: space.md, paddingBottom: space.md, rowGap: space.xs },
   facts: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', rowGap: space.xs },

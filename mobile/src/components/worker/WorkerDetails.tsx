@@ -15,7 +15,14 @@ import { ProfileRow } from './ProfileRow';
 import { ScoreReasons } from './ScoreReasons';
 import { WorkerHero } from './WorkerHero';
 
-export function WorkerDetails({ job, candidate }: { job: Job; candidate: Candidate }): ReactElement {
+interface Props {
+  job: Job;
+  candidate: Candidate;
+  /** Only who they are and why they score as they do. */
+  brief: boolean;
+}
+
+export function WorkerDetails({ job, candidate, brief }: Props): ReactElement {
   const t = useText();
   const { worker, application, contacts, phoneWithheld, videoRequestedAt } = candidate;
   const { name, phone } = worker;
@@ -36,10 +43,10 @@ export function WorkerDetails({ job, candidate }: { job: Job; candidate: Candida
       {phoneWithheld && <Notice tone="warn" message={t(`contact.withheld.${phoneWithheld}`)} />}
       {!worker.active && <Notice tone="warn" message={t('applicants.inactiveHint')} />}
       <ScoreReasons job={job} candidate={candidate} />
-      {(worker.videoUrl !== null || canAskForVideo) && (
+      {!brief && (worker.videoUrl !== null || canAskForVideo) && (
         <VideoIntro jobId={job.id} worker={worker} requestedAt={videoRequestedAt} />
       )}
-      {(application !== null || phone !== null || contacts.length > 0) && (
+      {!brief && (application !== null || phone !== null || contacts.length > 0) && (
         <View style={[layout.card, styles.record]}>
           <ContactHistory person={person} contacts={contacts} />
           {application && <PrivateNote person={{ application, name }} />}

@@ -1,7 +1,7 @@
 import { convertPay } from '@hiring/domain/pay';
 import type { Job } from '@hiring/domain/schemas/job';
 import type { Worker } from '@hiring/domain/schemas/worker';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { layout } from '@/components/ui/layout';
@@ -12,7 +12,13 @@ import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { Avatar } from './Avatar';
 
-export function WorkerHero({ job, worker }: { job: Job; worker: Worker }): ReactElement {
+export const WorkerHero = memo(function WorkerHero({
+  job,
+  worker,
+}: {
+  job: Job;
+  worker: Worker;
+}): ReactElement {
   const t = useText();
   const format = useFormat();
   const { name, expectedPay, expectedPayUnit, experienceYears, languages } = worker;
@@ -52,7 +58,7 @@ export function WorkerHero({ job, worker }: { job: Job; worker: Worker }): React
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   person: { gap: space.md },

@@ -4,6 +4,7 @@ import { decide, type Decision } from '@hiring/domain/status';
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useRef } from 'react';
 import { textIn } from '@/locales/text';
+import { afterPaint } from '@/services/after-paint';
 import { queueChanges } from '@/state/changes';
 import { appLanguage } from '@/state/preferences';
 import { hideToast, showToast } from '@/state/toast';
@@ -30,9 +31,7 @@ export function useMarkSeen(candidate: Candidate | undefined): void {
     if (marked.current === application.id) return;
     marked.current = application.id;
     // The mark redraws the list underneath, which must not hold up the profile's first paint.
-    requestAnimationFrame(() =>
-      setTimeout(() => queueChanges({ ...about({ application, name }), kind: 'seen' })),
-    );
+    void afterPaint().then(() => queueChanges({ ...about({ application, name }), kind: 'seen' }));
   }, [application, name]);
 }
 

@@ -1,6 +1,6 @@
 import type { ApplicantView } from '@hiring/domain/schemas/application';
 import { cleanLine } from '@hiring/domain/text';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 const TYPING_PAUSE_MS = 300;
 
@@ -25,7 +25,7 @@ export function useApplicantView(): ViewState {
 
   return {
     view,
-    change: (change) => setView((old) => ({ ...old, ...change })),
+    change: useCallback((change) => setView((old) => ({ ...old, ...change })), []),
     typed,
     setTyped,
     clear() {
