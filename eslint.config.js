@@ -65,6 +65,12 @@ export default defineConfig(
     'A component calls hooks.',
     true,
   ),
+  mayNotImport(
+    ['mobile/src/components/ui/**'],
+    `${serverOrLayers('services', 'screens', 'components')}|^\\.\\./`,
+    'The kit knows nothing of the features.',
+    true,
+  ),
   mayNotImport(['mobile/src/hooks/**'], serverOrLayers('components', 'screens'), 'A hook draws nothing.'),
   mayNotImport(
     ['mobile/src/services/**'],

@@ -2,7 +2,7 @@ import { STRONG_SCORE } from './match-score';
 import { monthlyPay } from './pay';
 import { skillsSearchedBy } from './role-search';
 import type { Applicant, ApplicantView } from './schemas/application';
-import { searchKey } from './text';
+import { looseKey } from './text';
 
 export const APPLICANT_FILTERS = ['all', 'new', 'strong', 'recommended'] as const;
 export type ApplicantFilter = (typeof APPLICANT_FILTERS)[number];
@@ -31,10 +31,10 @@ export function isInFilter(applicant: Applicant, filter: ApplicantFilter): boole
 
 /** The server's search and narrowing, for applicants who are already on the phone. */
 function narrowedBy({ q, status, video, language, contact }: Narrowing): (one: Applicant) => boolean {
-  const sought = searchKey(q ?? '');
-  const skills = skillsSearchedBy(sought);
+  const sought = looseKey(q ?? '');
+  const skills = skillsSearchedBy(q ?? '');
   const isFound = ({ name, locality, skills: own }: Applicant['worker']): boolean =>
-    [name, locality].some((text) => searchKey(text).includes(sought)) ||
+    [name, locality].some((text) => looseKey(text).includes(sought)) ||
     own.some((skill) => skills.includes(skill));
 
   return ({ worker, status: current, lastContact, lastOutcome }) =>

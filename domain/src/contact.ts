@@ -23,3 +23,8 @@ export function withContact(history: readonly Contact[], contact: Contact): Cont
     (a, b) => Date.parse(b.at) - Date.parse(a.at),
   );
 }
+
+/** The latest outcome in a history. An attempt without one leaves the one before it standing. */
+export function lastOutcomeOf(history: readonly Contact[]): Outcome | null {
+  return history.find(({ outcome }) => outcome)?.outcome ?? null;
+}

@@ -32,6 +32,15 @@ export function searchKey(text: string): string {
     .toLowerCase();
 }
 
+/** What people put between words, or leave out: "Sector-62" is "sector 62" and "sector62". */
+export const SEPARATORS = ' -.,';
+
+/** A `searchKey` without its separators. One that holds nothing else stays, and so finds nothing. */
+export function looseKey(text: string): string {
+  const key = searchKey(text);
+  return [...key].filter((character) => !SEPARATORS.includes(character)).join('') || key;
+}
+
 export function characterCount(text: string): number {
   return [...text].length;
 }

@@ -6,3 +6,12 @@ export async function catchLinks(page) {
   });
   return () => page.evaluate('window.opened');
 }
+
+/** As a device does that has no app for them. */
+export async function refuseLinks(page) {
+  await page.addInitScript(() => {
+    window.open = () => {
+      throw new DOMException('Nothing opens this link', 'SyntaxError');
+    };
+  });
+}

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { brokenWords, cutHints, smallTargets, spilledTexts } from './flaws';
 
 const VIEWS = [
   { name: '390', width: 390, height: 844, textScale: 1 },
@@ -18,30 +19,12 @@ function scaleText(factor) {
   }
 }
 
-/** In the page: the texts that run off the side of the screen or out of the box that holds them. */
-function spilledTexts() {
-  const sideways = (element) =>
-    element && (/auto|scroll/.test(getComputedStyle(element).overflowX) || sideways(element.parentElement));
-  return [...document.querySelectorAll('[dir=auto]')]
-    .filter((text) => text.checkVisibility() && text.textContent && !text.closest('[aria-hidden=true]'))
-    .filter((text) => {
-      const box = text.getBoundingClientRect();
-      const holder = text.parentElement.getBoundingClientRect();
-      const offScreen = (box.left < -1 || box.right > innerWidth + 1) && !sideways(text);
-      const outOfHolder =
-        box.left < holder.left - 1 || box.right > holder.right + 1 || box.bottom > holder.bottom + 1;
-      const cut =
-        text.scrollWidth > text.clientWidth + 1 && getComputedStyle(text).textOverflow !== 'ellipsis';
-      return offScreen || outOfHolder || cut;
-    })
-    .map((text) => text.textContent);
-}
-
 /**
- * Checks what is on screen with axe, and that no text spills at 390 and 320 wide or at twice its size.
+ * Checks what is on screen with axe, and for the flaws of layout at 390 and 320 wide and with text at twice its size.
  * With SCREENSHOTS set to a folder, it leaves a picture of each there.
  */
-export async function inspect(page, name) {
+export async function inspect(page, screen) {
+  const name = `${screen}.${await page.evaluate(() => navigator.language)}`;
   await page.evaluate(() => document.fonts.ready);
   const viewport = page.viewportSize();
   for (const { textScale, name: view, ...size } of VIEWS) {
@@ -51,7 +34,8 @@ export async function inspect(page, name) {
     await page.waitForTimeout(300);
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: path.join(process.env.SCREENSHOTS, `${name}.${view}.png`) });
-    expect.soft(await page.evaluate(spilledTexts), `${name} at ${view}`).toEqual([]);
+    for (const find of [spilledTexts, brokenWords, cutHints, smallTargets])
+      expect.soft(await page.evaluate(find), `${find.name} in ${name} at ${view}`).toEqual([]);
     await page.evaluate(scaleText, 1 / textScale);
   }
   await page.setViewportSize(viewport);

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { IN_MUMBAI, loadCrowd } from './support/crowds';
 import { useServer } from './support/harness';
 
@@ -17,6 +17,22 @@ test.each([10, 37, 250])('the percentiles of %i workers are their asks in order'
     workers: count,
     percentiles: Array.from({ length: 100 }, (_, at) => asks[Math.ceil(((at + 1) * count) / 100) - 1]),
   });
+});
+
+test('a large market is read again after a minute, and a smaller one every time', async () => {
+  const cooks = '/pay-asks?category=cooking&cityId=delhi';
+  const employer = await server.signIn();
+  const askersAfterAdding = async (count: number) => {
+    await loadCrowd(server, count, () => ({ cityId: 'delhi' }));
+    return (await employer.ok('GET', cooks)).workers;
+  };
+  expect([await askersAfterAdding(999), await askersAfterAdding(1), await askersAfterAdding(1)]).toEqual([
+    999, 1000, 1000,
+  ]);
+
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 60_000 });
+  onTestFinished(() => void vi.useRealTimers());
+  expect((await employer.ok('GET', cooks)).workers).toBe(1001);
 });
 
 test('asks follow changes and erasure, and are withheld under ten workers', async () => {
@@ -52,6 +68,7 @@ test("localities are the employer's own, then the commonest, each once whatever 
   ]);
   expect(await namesFor(' SEC ')).toEqual(['Sector 62', 'Sector 18']);
   expect(await namesFor('%')).toEqual([]);
+  expect(await namesFor('sector18')).toEqual(['Sector 18']);
 
   await server.eraseWorker(inMamura);
   expect(await namesFor('mam')).toEqual([]);

@@ -41,7 +41,7 @@ export type Applicant = z.output<typeof applicant>;
 const view = z.object({
   filter: z._default(filter, 'all'),
   sort: z._default(z.enum(APPLICANT_SORTS), 'best'),
-  /** Part of a name or locality, by `searchKey`, or a skill, by `skillsSearchedBy`. */
+  /** Part of a name or locality, by `looseKey`, or a skill, by `skillsSearchedBy`. */
   q: z.optional(line(LIMITS.search, 'search_too_long')),
   status: z.optional(decision),
   video: z.optional(z.stringbool()),

@@ -1,6 +1,5 @@
 export const colors = {
   navy: '#121358',
-  tintFaint: '#F7F7FB',
   tint: '#EEEEF5',
   tintStrong: '#E4E5F0',
   money: '#FACC15',

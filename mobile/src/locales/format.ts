@@ -4,6 +4,7 @@ import type { Language } from '@hiring/domain/language';
 import { formatRupees, type PayUnit } from '@hiring/domain/pay';
 import { ROLE_NAMES } from '@hiring/domain/role-names';
 import type { Category } from '@hiring/domain/roles';
+import type { Worker } from '@hiring/domain/schemas/worker';
 import type { Shift } from '@hiring/domain/shift';
 import { LANGUAGES_IN_HINDI } from './language-names';
 import { textIn, type Translate } from './text';
@@ -98,6 +99,11 @@ export class Format {
 
   role(category: Category): string {
     return ROLE_NAMES[category][this.language];
+  }
+
+  /** An erased worker has no name left. */
+  workerName({ name, erased }: Pick<Worker, 'name' | 'erased'>): string {
+    return erased ? this.t('applicants.erasedName') : name;
   }
 
   spokenLanguage(name: string): string {

@@ -13,7 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { FailureNotice } from '@/components/ui/Notice';
-import { colors, radius, shadows, space } from '@/constants/tokens';
+import { colors, space } from '@/constants/tokens';
 import { useApplicants } from '@/hooks/applicants/useApplicants';
 import { useApplicantView } from '@/hooks/applicants/useApplicantView';
 import { useListScroll } from '@/hooks/applicants/useListScroll';
@@ -91,6 +91,7 @@ export function ApplicantsTab({ job, onSeeMatches }: { job: Job; onSeeMatches: (
         onRefresh={list.refresh}
         keyboardShouldPersistTaps="handled"
       />
+      {/* Under the list, so that it neither covers a row's buttons nor moves them. */}
       {arrivals > 0 && !selection.ids && (
         <Button
           compact
@@ -116,11 +117,5 @@ export function ApplicantsTab({ job, onSeeMatches }: { job: Job; onSeeMatches: (
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: space.lg, paddingBottom: space.md, backgroundColor: colors.card },
   padded: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  arrivals: {
-    position: 'absolute',
-    bottom: space.md,
-    alignSelf: 'center',
-    borderRadius: radius.round,
-    boxShadow: shadows.floating,
-  },
+  arrivals: { borderRadius: 0 },
 });

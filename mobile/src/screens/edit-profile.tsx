@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProfileForm } from '@/components/account/ProfileForm';
+import { Screen } from '@/components/frame/Screen';
 import { Header } from '@/components/ui/Header';
 import { layout } from '@/components/ui/layout';
-import { Screen } from '@/components/ui/Screen';
 import { Waiting } from '@/components/ui/Waiting';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useText } from '@/hooks/useText';

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { JobGone } from '@/components/applicants/JobGone';
 import { JobTabBar } from '@/components/applicants/JobTabBar';
+import { Screen } from '@/components/frame/Screen';
 import { ShareJobButton } from '@/components/jobs/ShareJobButton';
 import { PushOffer } from '@/components/notifications/PushOffer';
 import { Header } from '@/components/ui/Header';
 import { layout } from '@/components/ui/layout';
-import { Screen } from '@/components/ui/Screen';
 import { Waiting } from '@/components/ui/Waiting';
 import { colors, size } from '@/constants/tokens';
 import { useJob } from '@/hooks/jobs/useJobs';
@@ -46,7 +46,7 @@ export function JobDetailScreen({ route, navigation }: ScreenProps<'JobDetail'>)
         />
       }
     >
-      <PushOffer />
+      <PushOffer jobId={job.id} />
       <Tabs.Navigator
         key={job.id}
         backBehavior="none"

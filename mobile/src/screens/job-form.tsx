@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Screen } from '@/components/frame/Screen';
 import { FormSteps } from '@/components/job-form/FormSteps';
 import { Header } from '@/components/ui/Header';
 import { layout } from '@/components/ui/layout';
-import { Screen } from '@/components/ui/Screen';
 import { Waiting } from '@/components/ui/Waiting';
 import { useJobIsPosted } from '@/hooks/job-form/useJobIsPosted';
 import { NEW_JOB } from '@/hooks/job-form/useOpenJobForm';

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { Screen } from '@/components/frame/Screen';
 import { DraftCard } from '@/components/jobs/DraftCard';
 import { HomeHeader } from '@/components/jobs/HomeHeader';
 import { JobCard } from '@/components/jobs/JobCard';
@@ -8,7 +9,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { FailureNotice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { Waiting } from '@/components/ui/Waiting';

@@ -1,17 +1,18 @@
 import type { Notification } from '@hiring/domain/schemas/notification';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { Screen } from '@/components/frame/Screen';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { FailureNotice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
 import { Waiting } from '@/components/ui/Waiting';
 import { useOnline } from '@/hooks/device/useOnline';
 import { useMarkRead, useNotifications } from '@/hooks/notifications/useNotifications';
 import { useOpenNews } from '@/hooks/notifications/useOpenNews';
+import { itemsOf } from '@/hooks/paged';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useText } from '@/hooks/useText';
 
@@ -22,7 +23,7 @@ export function NotificationsScreen(): ReactElement {
   const markRead = useMarkRead();
   const openNews = useOpenNews();
   const showFailure = useFailureToast();
-  const items = list.data?.pages.flatMap((page) => page.items);
+  const items = list.data && itemsOf(list.data);
   const hasUnread = (list.data?.pages[0]?.unreadCount ?? 0) > 0;
 
   function open(item: Notification): void {

@@ -1,11 +1,11 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { JobGone } from '@/components/applicants/JobGone';
+import { Screen } from '@/components/frame/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { layout } from '@/components/ui/layout';
 import { FailureNotice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
 import { Waiting } from '@/components/ui/Waiting';
 import { FilledOffer } from '@/components/worker/FilledOffer';
 import { Pager } from '@/components/worker/Pager';
@@ -16,19 +16,20 @@ import { useCandidate } from '@/hooks/applicants/useCandidate';
 import { useTrail } from '@/hooks/applicants/useTrail';
 import { useKeyboardOpen } from '@/hooks/device/useKeyboardOpen';
 import { useJob } from '@/hooks/jobs/useJobs';
+import { usePainted } from '@/hooks/usePainted';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function WorkerProfileScreen({ route, navigation }: ScreenProps<'Worker'>): ReactElement {
   const t = useText();
   const { jobId, workerId } = route.params;
+  // What is read first is painted first; the video, the buttons and the request follow in the next frame.
+  const brief = !usePainted();
   const jobQuery = useJob(jobId);
-  const { candidate: known, query } = useCandidate(jobId, workerId);
+  const { candidate: known, query } = useCandidate(jobId, workerId, !brief);
   const trail = useTrail(jobId, workerId);
   // On a small phone the buttons and the keyboard together would leave the note no room.
   const typing = useKeyboardOpen();
-  // What is read first is painted first; the video and the buttons follow in the next frames.
-  const brief = useDeferredValue(false, true);
 
   const isJobGone = jobQuery.error?.isPassing === false;
   const isWorkerGone = query.error?.isPassing === false;

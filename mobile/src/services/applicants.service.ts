@@ -8,8 +8,7 @@ import type {
 } from '@hiring/domain/schemas/application';
 import type { Candidate } from '@hiring/domain/schemas/candidate';
 import { request } from './http';
-
-const jobPath = (jobId: string): string => `/jobs/${encodeURIComponent(jobId)}`;
+import { jobPath } from './jobs.service';
 
 export function fetchApplicants(jobId: string, query: ApplicantsQuery): Promise<ApplicantsPage> {
   return request('GET', `${jobPath(jobId)}/applicants`, { query });

@@ -1,4 +1,4 @@
-import { createDeviceStore, type Format } from './device-store';
+import { createDeviceStore, type StoredFormat } from './device-store';
 import { currentSession, useSession } from './session';
 
 export interface AccountStore<Value> {
@@ -11,7 +11,7 @@ export interface AccountStore<Value> {
 }
 
 /** One value for each account on this device. It survives sign-out, and only its own account can reach it. */
-export function createAccountStore<Value>(format: Format, empty: Value): AccountStore<Value> {
+export function createAccountStore<Value>(format: StoredFormat, empty: Value): AccountStore<Value> {
   const useStore = createDeviceStore<Record<string, Value>>(format, {});
   const get = (): Value => useStore.getState()[currentSession()?.employerId ?? ''] ?? empty;
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export interface Format {
+export interface StoredFormat {
   name: string;
   version: number;
 }
@@ -11,7 +11,10 @@ export interface Format {
 export type DeviceStore<State> = UseBoundStore<StoreApi<State>> & { loaded: Promise<void> };
 
 /** State that outlives the app, written on every change. */
-export function createDeviceStore<State extends object>(format: Format, initial: State): DeviceStore<State> {
+export function createDeviceStore<State extends object>(
+  format: StoredFormat,
+  initial: State,
+): DeviceStore<State> {
   let markLoaded: () => void;
   const loaded = new Promise<void>((resolve) => (markLoaded = resolve));
   const store = create(

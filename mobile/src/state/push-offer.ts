@@ -1,12 +1,12 @@
 import { create } from 'zustand';
 
-export const usePushOffer = create(() => ({ offered: false }));
+export const usePushOffer = create<{ jobId: string | null }>(() => ({ jobId: null }));
 
-/** Has Job detail offer notifications, unless the phone has already been asked. */
-export function offerPushPermission(): void {
-  usePushOffer.setState({ offered: true });
+/** Has that job's screen offer notifications, unless the phone has already been asked. */
+export function offerPushPermission(jobId: string): void {
+  usePushOffer.setState({ jobId });
 }
 
-export function withdrawPushOffer(): void {
-  usePushOffer.setState({ offered: false });
+export function withdrawPushOffer(jobId: string): void {
+  if (usePushOffer.getState().jobId === jobId) usePushOffer.setState({ jobId: null });
 }

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type * as Library from '@testing-library/react-native/pure';
 import { startStandIn } from '../../../server/test/stand-in/client';
+import { controlFaults } from './controls';
 import { device, resetDevice } from './device';
 
 // These belong to the running app: every launch loads React and the testing library afresh.
@@ -22,7 +23,11 @@ beforeEach(async () => {
   await server.reset();
 });
 
-afterEach(killApp);
+afterEach(() => {
+  const faults = unmount ? controlFaults(screen.UNSAFE_root) : [];
+  killApp();
+  expect(faults).toEqual([]);
+});
 afterAll(() => server.stop());
 
 let unmount: (() => void) | undefined;
@@ -57,6 +62,7 @@ export async function launchAs({ employerId, accessToken, refreshToken }) {
   await launchApp();
 }
 
+/** Every tap also holds the screen to what a screen reader needs, as the end of every test does. */
 export async function tap(name, role = 'button') {
   const { StyleSheet } = require('react-native');
   const isDeaf = (element) =>
@@ -64,6 +70,7 @@ export async function tap(name, role = 'button') {
   await screen.findByRole(role, { name });
   // As a person does, this waits out the moment in which buttons ignore a double tap.
   await waitFor(() => expect(isDeaf(screen.getByRole(role, { name }))).toBeFalsy());
+  expect(controlFaults(screen.UNSAFE_root)).toEqual([]);
   await user.press(screen.getByRole(role, { name }));
 }
 

@@ -40,5 +40,5 @@ export async function goOffline() {
 
 export const goOnline = () => act(async () => setConnection(true));
 
-/** The cache reaches the device at most once a second. */
-export const letCacheBeStored = () => act(() => new Promise((resolve) => setTimeout(resolve, 1300)));
+/** The cache reaches the device about once a second. */
+export const letCacheBeStored = () => act(() => new Promise((resolve) => setTimeout(resolve, 1600)));

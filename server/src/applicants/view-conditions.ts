@@ -1,7 +1,7 @@
 import { APPLICANT_SORTS, type ApplicantSort } from '@hiring/domain/applicant-view';
 import { skillsSearchedBy } from '@hiring/domain/role-search';
 import type { ApplicantView } from '@hiring/domain/schemas/application';
-import { searchKey } from '@hiring/domain/text';
+import { looseKey } from '@hiring/domain/text';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import { lastOutcome, neverContacted } from '../contacts/queries';
@@ -9,6 +9,7 @@ import { cursorPart } from '../db/paging';
 import { value } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import { workers } from '../db/schema/workers';
+import { holdsLoosely } from '../db/search';
 import { notWithdrawn } from './filters';
 
 /** What each sort reads, the highest first. `newest` has only the ties' order. */
@@ -53,7 +54,7 @@ export const NARROWING = and(
   unlessUnset(
     'sought',
     'text',
-    sql`strpos(${workers.searchText}, ${value('sought')}) > 0 or ${workers.skills} && ${value('skills')}`,
+    sql`${holdsLoosely(workers.searchText, value('sought'))} or ${workers.skills} && ${value('skills')}`,
   ),
   unlessUnset('status', 'text', eq(applications.status, value('status'))),
   unlessUnset('video', 'boolean', sql`(${workers.videoUrl} is not null) = ${value('video')}`),
@@ -68,7 +69,7 @@ export const NARROWING = and(
 /** Undefined for a view that has no search or narrowing. */
 export function narrowingValues({ q, status, video, language, contact }: ApplicantView): object | undefined {
   const values = {
-    sought: q ? searchKey(q) : null,
+    sought: q ? looseKey(q) : null,
     status: status ?? null,
     video: video ?? null,
     language: language || null,

@@ -1,12 +1,13 @@
 import { LIMITS } from '@hiring/domain/limits';
 import type { Category } from '@hiring/domain/roles';
 import type { Localities, PayAsks } from '@hiring/domain/schemas/market';
-import { searchKey } from '@hiring/domain/text';
+import { looseKey } from '@hiring/domain/text';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { prepared, value } from '../db/prepared';
 import { jobs } from '../db/schema/jobs';
 import { askCounts, localityCounts } from '../db/schema/workers';
+import { holdsLoosely } from '../db/search';
 
 const SUGGESTIONS = 20;
 /** A search looks through this many of the employer's latest jobs, and of the city's commonest localities. */
@@ -63,9 +64,9 @@ const commonLocalities = prepared((db) => {
     .limit(SEARCHED)
     .as('commonest');
   return db
-    .select({ name: commonest.name, key: commonest.key })
+    .select({ name: commonest.name })
     .from(commonest)
-    .where(sql`strpos(${commonest.key}, ${value('typed')}) > 0`)
+    .where(holdsLoosely(commonest.key, value('typed')))
     .orderBy(desc(commonest.workers), commonest.key)
     .limit(SUGGESTIONS);
 });
@@ -75,16 +76,15 @@ export async function suggestLocalities(
   employerId: string,
   { cityId, q = '' }: { cityId: string; q?: string },
 ): Promise<Localities> {
-  const typed = searchKey(q);
+  const typed = looseKey(q);
   const own = await ownLocalities(db, { employerId, cityId });
   const common = await commonLocalities(db, { cityId, typed });
 
   const byKey = new Map<string, Localities['items'][number]>();
-  for (const { name, key, isOwn } of [
-    ...own.map(({ name }) => ({ name, key: searchKey(name), isOwn: true })),
-    ...common.map((locality) => ({ ...locality, isOwn: false })),
-  ]) {
-    if (key.includes(typed) && !byKey.has(key)) byKey.set(key, { name, own: isOwn });
+  for (const [at, { name }] of [...own, ...common].entries()) {
+    const key = looseKey(name);
+    if (key.includes(typed) && !byKey.has(key)) byKey.set(key, { name, own: at < own.length });
   }
+
   return { items: [...byKey.values()].slice(0, SUGGESTIONS) };
 }

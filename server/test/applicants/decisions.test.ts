@@ -95,6 +95,9 @@ test.each([
   ["o'brien", ['Mary O’Brien']],
   [' RAVI ', ['100% Ravi']],
   ['सेक्टर 9', ['Mary O’Brien']],
+  ['सेक्टर9', ['Mary O’Brien']],
+  ['सेक्टर-9', ['Mary O’Brien']],
+  ['-', []],
   ['chauffeur', ['Mary O’Brien']],
 ])('a search for %j is plain text', async (q, names) => {
   await newApplication({ name: '100% Ravi' });

@@ -46,7 +46,7 @@ export function NarrowSheet({ jobId, state, count, onClose }: Props): ReactEleme
       <View style={[layout.wrap, styles.footer]}>
         <Button variant="grey" label={t('applicants.clearAll')} onPress={state.clear} />
         <Button
-          label={count === undefined ? t('contact.done') : t('applicants.show', { count })}
+          label={count === undefined ? t('common.done') : t('applicants.show', { count })}
           onPress={onClose}
           style={layout.grow}
         />

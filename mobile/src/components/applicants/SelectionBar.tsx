@@ -7,10 +7,12 @@ import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/constants/tokens';
 import { decideWithUndo, type Verdict } from '@/hooks/applicants/review';
 import type { Selection } from '@/hooks/applicants/useSelection';
+import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 
 export function SelectionBar({ rows, selection }: { rows: Applicant[]; selection: Selection }): ReactElement {
   const t = useText();
+  const format = useFormat();
   const chosen = rows.filter(({ id }) => selection.ids?.has(id));
   const isAll = chosen.length > 0 && chosen.length === rows.length;
 
@@ -18,7 +20,7 @@ export function SelectionBar({ rows, selection }: { rows: Applicant[]; selection
     decideWithUndo(
       chosen.map((application) => ({
         application,
-        name: application.worker.name || t('applicants.erasedName'),
+        name: format.workerName(application.worker),
       })),
       to,
     );

@@ -99,7 +99,7 @@ export function ContactSheet(): ReactElement | null {
         <Button
           compact
           variant="grey"
-          label={t('contact.done')}
+          label={t('common.done')}
           onPress={closeContactSheet}
           style={layout.grow}
         />

@@ -13,7 +13,7 @@ function Crashed({ error, onRetry }: { error: unknown; onRetry: () => void }): R
   useAnnouncement(t('common.crashedTitle'));
   return (
     <ScrollView contentContainerStyle={styles.page}>
-      <Text role="heading" variant="heading" centered>
+      <Text role="heading" aria-level={1} variant="heading" centered>
         {t('common.crashedTitle')}
       </Text>
       <Text role="alert" color="secondary" centered>

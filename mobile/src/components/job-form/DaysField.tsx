@@ -1,6 +1,6 @@
 import { withDayToggled } from '@hiring/domain/job-form';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { layout } from '@/components/ui/layout';
@@ -15,6 +15,7 @@ import { Place } from './Place';
 export function DaysField(): ReactElement {
   const t = useText();
   const format = useFormat();
+  const isNarrow = useWindowDimensions().width < 360;
   const { change } = useOpenForm();
   const { value, error } = useField('days');
   return (
@@ -28,7 +29,7 @@ export function DaysField(): ReactElement {
               label={format.weekday(weekday)}
               checked={value.includes(weekday)}
               onPress={() => change((form) => withDayToggled(form, weekday))}
-              style={styles.day}
+              style={[styles.day, isNarrow && styles.fourToALine]}
             />
           ))}
         </View>
@@ -38,7 +39,7 @@ export function DaysField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  week: { gap: space.xs },
-  // Narrower than other targets, so that the week stays on one line on the smallest phone.
-  day: { flexGrow: 1, minWidth: '13%', maxWidth: '30%', paddingHorizontal: 2 },
+  week: { columnGap: 2, rowGap: space.xs },
+  day: { flexGrow: 1, maxWidth: '30%', paddingHorizontal: 2 },
+  fourToALine: { flexGrow: 0, minWidth: '24%' },
 });

@@ -59,7 +59,7 @@ export function Picker({
             style={styles.picker}
           />
           <Button
-            label={t('jobForm.done')}
+            label={t('common.done')}
             onPress={() => {
               pick(shown);
               setShown(null);

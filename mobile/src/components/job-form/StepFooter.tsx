@@ -21,7 +21,7 @@ export function StepFooter({ number, steps, onProblem }: Props): ReactElement {
   const online = useOnline();
   const { edited } = useOpenForm();
   const { submit, isPending, failure } = useSubmitJob(onProblem);
-  if (steps.isChange) return <Button label={t('jobForm.done')} onPress={steps.next} />;
+  if (steps.isChange) return <Button label={t('common.done')} onPress={steps.next} />;
 
   const isLast = number === STEPS.length;
   const back = number > 1 && (

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
@@ -9,11 +9,12 @@ import { useText } from '@/hooks/useText';
 import { usePushOffer, withdrawPushOffer } from '@/state/push-offer';
 
 /** Says what notifications are for, on a job that was just published, before the phone's own prompt. */
-export function PushOffer(): ReactElement | null {
+export function PushOffer({ jobId }: { jobId: string }): ReactElement | null {
   const t = useText();
-  const offered = usePushOffer((offer) => offer.offered);
+  const offered = usePushOffer((offer) => offer.jobId === jobId);
   const { permission, turnOn } = usePushPermission();
-  useEffect(() => withdrawPushOffer, []);
+  const withdraw = useCallback(() => withdrawPushOffer(jobId), [jobId]);
+  useEffect(() => withdraw, [withdraw]);
   if (!offered || permission !== 'askable') return null;
   return (
     <View style={[layout.stack, styles.offer]}>
@@ -23,11 +24,11 @@ export function PushOffer(): ReactElement | null {
           compact
           label={t('notifications.turnOn')}
           onPress={() => {
-            withdrawPushOffer();
+            withdraw();
             turnOn();
           }}
         />
-        <Button compact variant="link" label={t('notifications.notNow')} onPress={withdrawPushOffer} />
+        <Button compact variant="link" label={t('notifications.notNow')} onPress={withdraw} />
       </View>
     </View>
   );

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/device/useAnnouncement';
 import { useText } from '@/hooks/useText';
-import { usePlayback } from '@/hooks/video/useVideo';
+import { usePlayback } from '@/hooks/video/usePlayback';
 
 const clockOf = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;

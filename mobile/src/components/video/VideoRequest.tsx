@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useOnline } from '@/hooks/device/useOnline';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
-import { useVideoRequest } from '@/hooks/video/useVideo';
+import { useVideoRequest } from '@/hooks/video/useVideoRequest';
 
 interface Props {
   jobId: string;

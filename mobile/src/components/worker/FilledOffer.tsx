@@ -1,6 +1,6 @@
 import type { Job } from '@hiring/domain/schemas/job';
 import { useState, type ReactElement } from 'react';
-import { MarkFilledConfirm } from '@/components/jobs/MarkFilledConfirm';
+import { JobMoveConfirm } from '@/components/jobs/JobMoveConfirm';
 import { Notice } from '@/components/ui/Notice';
 import { useText } from '@/hooks/useText';
 
@@ -14,7 +14,7 @@ export function FilledOffer({ job }: { job: Job }): ReactElement {
       {job.status === 'active' && job.hiredCount >= job.headcount && (
         <Notice tone="good" message={t('jobs.allHired')} action={action} />
       )}
-      {asking && <MarkFilledConfirm job={job} onClose={() => setAsking(false)} />}
+      {asking && <JobMoveConfirm job={job} to="filled" onClose={() => setAsking(false)} />}
     </>
   );
 }

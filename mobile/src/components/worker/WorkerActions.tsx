@@ -8,7 +8,7 @@ import { layout } from '@/components/ui/layout';
 import { space } from '@/constants/tokens';
 import { decideWithUndo, queueDecision, type Verdict } from '@/hooks/applicants/review';
 import { useContact } from '@/hooks/contact/useContact';
-import { useText } from '@/hooks/useText';
+import { useFormat } from '@/hooks/useFormat';
 import { DecisionButtons } from './DecisionButtons';
 
 interface Props {
@@ -20,11 +20,10 @@ interface Props {
 
 /** The foot of a profile: decide or invite, and get in touch. */
 export function WorkerActions({ job, candidate, onDecided, onUndone }: Props): ReactElement {
-  const t = useText();
   const { call, whatsApp } = useContact();
   const { worker, application, invited } = candidate;
   const { phone } = worker;
-  const name = worker.erased ? t('applicants.erasedName') : worker.name;
+  const name = useFormat().workerName(worker);
   const person = { jobId: job.id, workerId: worker.id, name };
   // An erased worker can be cleared away, but not taken on.
   const verdicts: Verdict[] = worker.erased ? ['rejected'] : ['rejected', 'shortlisted', 'hired'];

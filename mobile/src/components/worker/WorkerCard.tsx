@@ -2,7 +2,7 @@ import { STRONG_SCORE, type Reach } from '@hiring/domain/match-score';
 import { convertPay } from '@hiring/domain/pay';
 import type { Job } from '@hiring/domain/schemas/job';
 import type { Worker } from '@hiring/domain/schemas/worker';
-import { searchKey } from '@hiring/domain/text';
+import { looseKey } from '@hiring/domain/text';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -49,10 +49,10 @@ export function WorkerCard({
 }: Props): ReactElement {
   const t = useText();
   const format = useFormat();
-  const name = worker.erased ? t('applicants.erasedName') : worker.name;
+  const name = format.workerName(worker);
   const match = t('applicants.match', { score });
   const hasVideo = worker.videoUrl !== null;
-  const isSameArea = worker.cityId === job.cityId && searchKey(worker.locality) === searchKey(job.locality);
+  const isSameArea = worker.cityId === job.cityId && looseKey(worker.locality) === looseKey(job.locality);
 
   const distance = reach.distanceKm === null ? '' : ` · ${t('applicants.km', { km: reach.distanceKm })}`;
   const place = format.place(worker) + distance;

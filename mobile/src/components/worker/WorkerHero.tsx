@@ -12,6 +12,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { Avatar } from './Avatar';
 
+/** A word this long does not fit beside the avatar at the largest text size. */
+const LONG_WORD = /\S{10}/;
+
 export const WorkerHero = memo(function WorkerHero({
   job,
   worker,
@@ -23,6 +26,7 @@ export const WorkerHero = memo(function WorkerHero({
   const format = useFormat();
   const { name, expectedPay, expectedPayUnit, experienceYears, languages } = worker;
   const skills = [...worker.skills].sort((a, b) => Number(b === job.category) - Number(a === job.category));
+  const isLong = LONG_WORD.test(name);
   const facts = [
     format.place(worker),
     t('applicants.years', { count: experienceYears }),
@@ -30,10 +34,10 @@ export const WorkerHero = memo(function WorkerHero({
   ];
   return (
     <View style={layout.hero}>
-      <View style={[layout.row, styles.person]}>
+      <View style={[isLong ? layout.wrap : layout.row, styles.person]}>
         <Avatar large name={name} />
-        <View style={layout.fill}>
-          <Text role="heading" variant="display" color="onNavy">
+        <View style={isLong ? layout.grow : layout.fill}>
+          <Text role="heading" variant={isLong ? 'heading' : 'display'} color="onNavy">
             {name}
           </Text>
           {facts.filter(Boolean).map((fact) => (

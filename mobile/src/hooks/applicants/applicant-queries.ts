@@ -10,6 +10,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { keys } from '@/hooks/query-keys';
+import { afterPaint } from '@/services/after-paint';
 import { fetchApplicantLanguages, fetchApplicants } from '@/services/applicants.service';
 import { readInTurn } from '@/services/turns';
 import { rosterOf, updateRoster, useRoster } from './roster';
@@ -71,7 +72,8 @@ export function useApplicantPages(
   const pages = useInfiniteQuery({
     ...brief,
     queryKey,
-    queryFn: ({ client, pageParam }) => loadPage(client, job.id, view, pageParam),
+    // The rows that the phone already has are painted first.
+    queryFn: ({ client, pageParam }) => afterPaint().then(() => loadPage(client, job.id, view, pageParam)),
     initialPageParam: null as PageEnd,
     getNextPageParam: (end) => end,
     staleTime: 'static',

@@ -30,8 +30,10 @@ export function useMarkSeen(candidate: Candidate | undefined): void {
     if (!application || application.seenByEmployer || application.status === 'withdrawn') return;
     if (marked.current === application.id) return;
     marked.current = application.id;
-    // The mark redraws the list underneath, which must not hold up the profile's first paint.
-    void afterPaint().then(() => queueChanges({ ...about({ application, name }), kind: 'seen' }));
+    // The mark redraws the list underneath, which must not hold up the profile's two paints.
+    void afterPaint()
+      .then(afterPaint)
+      .then(() => queueChanges({ ...about({ application, name }), kind: 'seen' }));
   }, [application, name]);
 }
 

@@ -1,5 +1,5 @@
 import { candidateAfter } from '@hiring/domain/applicant-change';
-import { withContact } from '@hiring/domain/contact';
+import { lastOutcomeOf, withContact } from '@hiring/domain/contact';
 import type { Applicant } from '@hiring/domain/schemas/application';
 import type { Candidate } from '@hiring/domain/schemas/candidate';
 import { useQuery, type QueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
@@ -12,7 +12,7 @@ import { rosterOf, updateRoster, useRoster } from './roster';
 import { useWaitingChanges } from './useWaitingChanges';
 
 function asApplicant({ application, worker, near, distanceKm, contacts }: Candidate): Applicant[] {
-  const lastOutcome = contacts.find(({ outcome }) => outcome)?.outcome ?? null;
+  const lastOutcome = lastOutcomeOf(contacts);
   const lastContact = contacts[0] ?? null;
   return application ? [{ ...application, worker, near, distanceKm, lastContact, lastOutcome }] : [];
 }

@@ -54,7 +54,7 @@ export function useSteadyOrder({ listKey, settled, known, matching, loaded }: In
   const [kept, keep] = useState<Places | null>(null);
   const current = kept?.listKey === listKey ? kept : null;
   const places = (current ?? settled) ? withNewcomers(current ?? noPlaces(listKey, known), loaded) : null;
-  if (places !== kept) keep(places);
+  if (places && places !== kept) keep(places);
 
   return useMemo(() => {
     if (!places) return { rows: loaded, everShown: loaded, arrivals: 0 };

@@ -1,6 +1,6 @@
 import type { Applicant } from '@hiring/domain/schemas/application';
 import { useEffect, useState } from 'react';
-import { useOpenList } from '@/state/open-list';
+import { useOpenList, type OpenList } from '@/state/open-list';
 
 const LOAD_AHEAD = 10;
 
@@ -13,15 +13,22 @@ export interface Trail {
   next: string | undefined;
 }
 
+/** Who has been in the list while the profile was open, and whose profiles were shown. */
+type Met = Record<'met' | 'opened', Set<string>>;
+
+function metIn(list: OpenList | null, workerId: string, before: Met): Met {
+  const met = new Set([...before.met, ...idsOf(list?.rows)]);
+  return { met, opened: met.has(workerId) ? new Set([...before.opened, workerId]) : before.opened };
+}
+
 /**
  * A worker's place in the list that their profile was opened from, or null when there is none. People who
  * leave that list meanwhile, by being seen or decided on, keep their place here.
  */
 export function useTrail(jobId: string, workerId: string): Trail | null {
   const list = useOpenList((open) => (open.list?.jobId === jobId ? open.list : null));
-  const [kept, keep] = useState({ met: new Set<string>(), opened: new Set<string>() });
-  const met = new Set([...kept.met, ...idsOf(list?.rows)]);
-  const opened = met.has(workerId) ? new Set([...kept.opened, workerId]) : kept.opened;
+  const [kept, keep] = useState(() => metIn(list, workerId, { met: new Set(), opened: new Set() }));
+  const { met, opened } = metIn(list, workerId, kept);
   if (met.size > kept.met.size || opened.size > kept.opened.size) keep({ met, opened });
 
   // Someone who was opened before the first page came may have left the list without ever having a place.

@@ -1,8 +1,15 @@
-import { diallerLink, whatsAppLink, withContact, type Channel, type Outcome } from '@hiring/domain/contact';
+import {
+  diallerLink,
+  lastOutcomeOf,
+  whatsAppLink,
+  withContact,
+  type Channel,
+  type Outcome,
+} from '@hiring/domain/contact';
 import type { Employer } from '@hiring/domain/schemas/account';
+import type { ApplicantView } from '@hiring/domain/schemas/application';
 import type { Contact } from '@hiring/domain/schemas/contact';
 import type { Job } from '@hiring/domain/schemas/job';
-import type { ApplicantView } from '@hiring/domain/schemas/application';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
@@ -46,7 +53,7 @@ async function once(open: () => Promise<void>): Promise<void> {
 function contactActions(client: QueryClient): ContactActions {
   function record({ jobId, workerId, name }: Person, contact: Contact): void {
     const history = withContact(knownCandidate(client, jobId, workerId)?.contacts ?? [], contact);
-    const lastOutcome = history.find(({ outcome }) => outcome)?.outcome ?? null;
+    const lastOutcome = lastOutcomeOf(history);
     queueChanges({ kind: 'contact', jobId, workerId, name, contact, lastOutcome });
   }
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@hiring/domain/limits';
 import type { Category } from '@hiring/domain/roles';
 import type { PayAsks } from '@hiring/domain/schemas/market';
-import { characterCount, searchKey } from '@hiring/domain/text';
+import { characterCount, looseKey, searchKey } from '@hiring/domain/text';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useOnline } from '@/hooks/device/useOnline';
 import { keys } from '@/hooks/query-keys';
@@ -35,5 +35,5 @@ export function useLocalities(cityId: string, typed: string): string[] {
     })),
   });
   const names = answers.flatMap(({ data }) => data?.items.map(({ name }) => name) ?? []);
-  return [...new Set(names)].filter((name) => searchKey(name).includes(search)).slice(0, SUGGESTIONS);
+  return [...new Set(names)].filter((name) => looseKey(name).includes(looseKey(typed))).slice(0, SUGGESTIONS);
 }

@@ -34,7 +34,7 @@ export function useSubmitJob(onProblem: (field: FieldName) => void): Submission 
       showChangedJob(client, job);
       void client.invalidateQueries({ queryKey: keys.localities(job.cityId, '') });
       if (edited) showToast(t('jobForm.saved'));
-      else offerPushPermission();
+      else offerPushPermission(jobId);
       if (!navigation?.isFocused()) return;
       if (edited) return navigation.goBack();
       const jobs = navigation

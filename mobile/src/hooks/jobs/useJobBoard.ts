@@ -1,10 +1,10 @@
 import { formOf, type JobForm } from '@hiring/domain/job-form';
-import type { Job, JobsPage } from '@hiring/domain/schemas/job';
+import type { Job } from '@hiring/domain/schemas/job';
 import { isSameJob, readJobForm } from '@hiring/domain/schemas/job-form';
 import { useIsFocused } from '@react-navigation/native';
-import type { InfiniteData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { drafts, removeDraft, type Draft } from '@/state/drafts';
+import { itemsOf } from '../paged';
 import { useJobs, type JobTab } from './useJobs';
 
 export interface ListedDraft {
@@ -22,8 +22,6 @@ interface Board {
   query: ReturnType<typeof useJobs>;
   refresh: () => Promise<unknown>;
 }
-
-const jobsIn = (list?: InfiniteData<JobsPage>): Job[] => list?.pages.flatMap((page) => page.items) ?? [];
 
 /** A draft that both hold is listed once, as the device has it. */
 function mergeDrafts(onDevice: Record<string, Draft>, onServer: Job[]): ListedDraft[] {
@@ -62,10 +60,10 @@ export function useJobBoard(tab: JobTab): Board {
   };
 
   useEffect(() => {
-    if (focused) removePublishedDrafts(jobsIn(active.data));
+    if (focused) removePublishedDrafts(itemsOf(active.data));
   }, [focused, active.data]);
 
-  const serverDrafts = hasServerDrafts ? jobsIn(lists.draft.data) : [];
+  const serverDrafts = hasServerDrafts ? itemsOf(lists.draft.data) : [];
   const allDrafts = mergeDrafts(onDevice, serverDrafts);
   const notLoaded = Math.max(0, (known?.draft ?? 0) - serverDrafts.length);
   const counts = {
@@ -75,7 +73,7 @@ export function useJobBoard(tab: JobTab): Board {
   };
 
   const query = tab === 'draft' && !hasServerDrafts ? active : lists[tab];
-  const rows = tab === 'draft' ? allDrafts : jobsIn(query.data);
+  const rows = tab === 'draft' ? allDrafts : itemsOf(query.data);
   return {
     counts,
     rows: rows.length > 0 || query.data || counts[tab] === 0 ? rows : undefined,

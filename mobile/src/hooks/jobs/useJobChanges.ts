@@ -10,6 +10,7 @@ import {
 import { keys } from '@/hooks/query-keys';
 import { changeJob } from '@/services/jobs.service';
 import type { RequestFailure } from '@/services/request-failure';
+import { itemsOf } from '../paged';
 import { JOB_TABS } from './useJobs';
 
 export type JobMove = Exclude<JobStatus, 'draft'>;
@@ -21,9 +22,7 @@ export function relistJob(client: QueryClient, jobId: string, job: Job | null): 
     statuses,
     list: client.getQueryData<InfiniteData<JobsPage>>(keys.jobList(tab)),
   }));
-  const before = lists
-    .flatMap(({ list }) => list?.pages.flatMap((page) => page.items) ?? [])
-    .find(({ id }) => id === jobId);
+  const before = lists.flatMap(({ list }) => itemsOf(list)).find(({ id }) => id === jobId);
 
   for (const { key, statuses, list } of lists) {
     if (!list) continue;

@@ -1,6 +1,5 @@
 import { jobAfter } from '@hiring/domain/applicant-change';
 import type { Job, JobsPage } from '@hiring/domain/schemas/job';
-import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useQuery,
@@ -15,6 +14,8 @@ import { useWaitingChanges } from '@/hooks/applicants/useWaitingChanges';
 import { keys } from '@/hooks/query-keys';
 import { fetchJob, fetchJobs } from '@/services/jobs.service';
 import { readInTurn } from '@/services/turns';
+import { itemsOf } from '../paged';
+import { useInFront } from '../useInFront';
 
 export const JOB_TABS = { active: ['active'], draft: ['draft'], closed: ['closed', 'filled'] } as const;
 export type JobTab = keyof typeof JOB_TABS;
@@ -29,7 +30,7 @@ export function useJobs(tab: JobTab, enabled = true): UseInfiniteQueryResult<Inf
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     // A screen under another one spends no data, and catches up when it shows again.
-    subscribed: useIsFocused(),
+    subscribed: useInFront(),
     refetchInterval: 30_000,
     meta: { essential: true },
   });
@@ -46,7 +47,7 @@ export function useJob(jobId: string): UseQueryResult<Job> {
     initialData: () =>
       client
         .getQueriesData<InfiniteData<JobsPage>>({ queryKey: keys.jobLists })
-        .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
+        .flatMap(([, list]) => itemsOf(list))
         .find((job) => job.id === jobId),
     initialDataUpdatedAt: 1,
   });

@@ -1,6 +1,5 @@
 import type { Candidate } from '@hiring/domain/schemas/candidate';
 import type { Match, MatchesPage } from '@hiring/domain/schemas/match';
-import { useIsFocused } from '@react-navigation/native';
 import {
   useIsMutating,
   useMutation,
@@ -14,12 +13,13 @@ import { keys } from '@/hooks/query-keys';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { dismissMatch, fetchMatches, inviteWorker } from '@/services/matches.service';
 import { unlessRefusedAs, type RequestFailure } from '@/services/request-failure';
+import { useInFront } from '../useInFront';
 
 export function useMatches(jobId: string): UseQueryResult<MatchesPage> {
   return useQuery({
     queryKey: keys.matches(jobId),
     queryFn: () => fetchMatches(jobId),
-    subscribed: useIsFocused(),
+    subscribed: useInFront(),
     refetchInterval: 30_000,
   });
 }

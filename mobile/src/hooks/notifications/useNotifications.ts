@@ -1,5 +1,4 @@
 import type { NotificationsPage } from '@hiring/domain/schemas/notification';
-import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useMutation,
@@ -12,6 +11,7 @@ import {
 import { keys } from '@/hooks/query-keys';
 import { fetchNotifications, markNotificationsRead } from '@/services/notifications.service';
 import type { RequestFailure } from '@/services/request-failure';
+import { useInFront } from '../useInFront';
 
 type Pages = InfiniteData<NotificationsPage>;
 
@@ -21,7 +21,7 @@ export function useNotifications(): UseInfiniteQueryResult<Pages> {
     queryFn: ({ pageParam }) => fetchNotifications({ cursor: pageParam }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    subscribed: useIsFocused(),
+    subscribed: useInFront(),
     staleTime: 0,
     refetchInterval: 30_000,
   });
@@ -32,7 +32,7 @@ export function useUnreadCount(): number {
   const { data } = useQuery({
     queryKey: keys.unreadCount,
     queryFn: async () => (await fetchNotifications({ limit: 1 })).unreadCount,
-    subscribed: useIsFocused(),
+    subscribed: useInFront(),
     staleTime: 0,
     refetchInterval: 30_000,
   });

@@ -21,7 +21,7 @@ export const applicants = {
   },
   seeMatches: 'See Smart Matches',
   search: 'Search applicants',
-  searchHint: 'Name, skill or area',
+  searchHint: 'Name or area',
   clearSearch: 'Clear search',
   clearAll: 'Clear all',
   sortAndNarrow: 'Sort and narrow',

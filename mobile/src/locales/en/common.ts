@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   next: 'Next',
   save: 'Save',
+  done: 'Done',
   cancel: 'Cancel',
   dismiss: 'Dismiss',
   retry: 'Retry',

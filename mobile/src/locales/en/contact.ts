@@ -18,7 +18,6 @@ export const contact = {
     not_interested: 'Not interested',
   },
   skip: 'Skip',
-  done: 'Done',
   changeAnswer: 'Change answer',
   callNext: 'Call next',
   upNext: 'Next: {{name}}',

@@ -5,7 +5,6 @@ export const jobForm = {
   step: { Role: 'Role', Schedule: 'Schedule and pay', Location: 'Location' },
   backTo: 'Back to step {{number}}',
   leave: 'Leave the form',
-  done: 'Done',
   publish: 'Publish',
   offlinePublish: 'You need internet to publish. Your draft is safe on this phone.',
   offlineSave: 'You need internet to save. Your changes are safe on this phone.',
@@ -65,7 +64,7 @@ export const jobForm = {
   },
 
   locality: 'Locality',
-  localityHint: 'Area, sector or market',
+  localityHint: 'Area or sector',
   description: 'Description',
   descriptionHint: 'Duties, meals, what to bring',
   counter: '{{used}}/{{limit}}',

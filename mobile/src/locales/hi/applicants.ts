@@ -23,7 +23,7 @@ export const applicants: typeof en.applicants = {
   },
   seeMatches: 'स्मार्ट मैच देखें',
   search: 'आवेदक खोजें',
-  searchHint: 'नाम, काम या इलाका',
+  searchHint: 'नाम, काम, इलाका',
   clearSearch: 'खोज मिटाएँ',
   clearAll: 'सब हटाएँ',
   sortAndNarrow: 'क्रम और छँटाई',

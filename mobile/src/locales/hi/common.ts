@@ -5,6 +5,7 @@ export const common: typeof en.common = {
   back: 'पीछे',
   next: 'आगे',
   save: 'सेव करें',
+  done: 'हो गया',
   cancel: 'रहने दें',
   dismiss: 'हटाएँ',
   retry: 'फिर कोशिश करें',

@@ -19,7 +19,6 @@ export const contact: typeof en.contact = {
     not_interested: 'काम नहीं करना',
   },
   skip: 'छोड़ें',
-  done: 'हो गया',
   changeAnswer: 'जवाब बदलें',
   callNext: 'अगले को कॉल करें',
   upNext: 'अगला: {{name}}',

@@ -7,7 +7,6 @@ export const jobForm: typeof en.jobForm = {
   step: { Role: 'काम', Schedule: 'समय और पगार', Location: 'जगह' },
   backTo: 'पीछे, स्टेप {{number}} पर',
   leave: 'फ़ॉर्म से बाहर जाएँ',
-  done: 'हो गया',
   publish: 'पोस्ट करें',
   offlinePublish: 'पोस्ट करने के लिए इंटरनेट चाहिए। आपका ड्राफ़्ट इस फ़ोन में सुरक्षित है।',
   offlineSave: 'सेव करने के लिए इंटरनेट चाहिए। आपके बदलाव इस फ़ोन में सुरक्षित हैं।',

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '@/constants/tokens';
 import { useOnline } from '@/hooks/device/useOnline';
 import { useText } from '@/hooks/useText';
-import { Icon } from './Icon';
-import { layout } from './layout';
-import { Text } from './Text';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
 
 export function OfflineBanner(): ReactElement | null {
   const t = useText();

@@ -1,21 +1,8 @@
 import type { Candidate } from '@hiring/domain/schemas/candidate';
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { useEvent } from 'expo';
-import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
-import { useEffect } from 'react';
 import { keys } from '@/hooks/query-keys';
 import { unlessRefusedAs, type RequestFailure } from '@/services/request-failure';
-import { requestVideo, videoAddress } from '@/services/videos.service';
-
-/** Starts the download, and plays while the screen is in front. */
-export function usePlayback(videoUrl: string): { player: VideoPlayer; status: VideoPlayerStatus } {
-  const player = useVideoPlayer(videoAddress(videoUrl));
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
-  const focused = useIsFocused();
-  useEffect(() => (focused ? player.play() : player.pause()), [player, focused]);
-  return { player, status };
-}
+import { requestVideo } from '@/services/videos.service';
 
 export function useVideoRequest(
   jobId: string,

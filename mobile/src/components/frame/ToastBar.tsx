@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, size, space } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/device/useAnnouncement';
 import { hideToast, useToast } from '@/state/toast';
-import { layout } from './layout';
-import { Tap } from './Tap';
-import { Text } from './Text';
+import { layout } from '../ui/layout';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
 
 const SHOWN_MS = 7000;
 

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ChangesNotice } from '@/components/applicants/ChangesNotice';
 import { colors, space, type Color } from '@/constants/tokens';
-import { layout } from './layout';
+import { layout } from '../ui/layout';
+import { fills } from '../ui/paints';
+import { ChangesNotice } from './ChangesNotice';
 import { OfflineBanner } from './OfflineBanner';
-import { fills } from './paints';
 import { ToastBar } from './ToastBar';
 
 interface Props {
