@@ -79,8 +79,8 @@ inEachLanguage(({ applicants, common, contact, jobForm, jobs, notifications, vid
     await inspect(page, 'role-errors');
     await field(page, jobForm.customRole).fill('Tailor');
     await button(page, common.next).click();
-    await field(page, jobForm.pay).fill('15000');
-    await page.getByText('₹15,000').last().scrollIntoViewIfNeeded();
+    await field(page, jobForm.pay).fill('1,00,000');
+    await page.getByText('₹1,00,000').last().scrollIntoViewIfNeeded();
     await inspect(page, 'unlikely-pay');
     await button(page, common.next).click();
     await button(page, jobForm.publish).click();

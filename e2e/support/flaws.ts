@@ -34,20 +34,17 @@ export function brokenWords() {
   return broken;
 }
 
-/** The hints that are wider than their one-line field. */
-export function cutHints() {
+/** The values and hints that are wider than their one-line field. */
+export function cutFields() {
   const ruler = document.createElement('canvas').getContext('2d');
-  return [...document.querySelectorAll<HTMLInputElement>('input[placeholder]')]
-    .filter((input) => {
+  return [...document.querySelectorAll('input')]
+    .filter((input) => input.checkVisibility() && !['date', 'time'].includes(input.type))
+    .flatMap((input) => {
       const { fontSize, fontFamily } = getComputedStyle(input);
       ruler.font = `${fontSize} ${fontFamily}`;
-      return (
-        input.checkVisibility() &&
-        !input.value &&
-        ruler.measureText(input.placeholder).width > input.clientWidth
-      );
-    })
-    .map((input) => input.placeholder);
+      const shown = input.value || input.placeholder;
+      return ruler.measureText(shown).width > input.clientWidth ? [shown] : [];
+    });
 }
 
 /** The controls that are too small for a thumb. */

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { brokenWords, cutHints, smallTargets, spilledTexts } from './flaws';
+import { brokenWords, cutFields, smallTargets, spilledTexts } from './flaws';
 
 const VIEWS = [
   { name: '390', width: 390, height: 844, textScale: 1 },
@@ -34,7 +34,7 @@ export async function inspect(page, screen) {
     await page.waitForTimeout(300);
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: path.join(process.env.SCREENSHOTS, `${name}.${view}.png`) });
-    for (const find of [spilledTexts, brokenWords, cutHints, smallTargets])
+    for (const find of [spilledTexts, brokenWords, cutFields, smallTargets])
       expect.soft(await page.evaluate(find), `${find.name} in ${name} at ${view}`).toEqual([]);
     await page.evaluate(scaleText, 1 / textScale);
   }

@@ -40,6 +40,6 @@ export function DaysField(): ReactElement {
 
 const styles = StyleSheet.create({
   week: { columnGap: 2, rowGap: space.xs },
-  day: { flexGrow: 1, maxWidth: '30%', paddingHorizontal: 2 },
+  day: { flexGrow: 1, maxWidth: '30%', paddingHorizontal: 6 },
   fourToALine: { flexGrow: 0, minWidth: '24%' },
 });

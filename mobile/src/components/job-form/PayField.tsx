@@ -1,5 +1,6 @@
 import { withPayUnit } from '@hiring/domain/job-form';
-import { PAY_UNITS } from '@hiring/domain/pay';
+import { LIMITS } from '@hiring/domain/limits';
+import { formatAmount, PAY_UNITS } from '@hiring/domain/pay';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
@@ -7,6 +8,7 @@ import { Input } from '@/components/ui/Input';
 import { layout } from '@/components/ui/layout';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
+import { size, space } from '@/constants/tokens';
 import { useField, useValues } from '@/hooks/job-form/useField';
 import { useFollowedInput } from '@/hooks/job-form/useFieldScroll';
 import { useOpenForm } from '@/hooks/job-form/useJobForm';
@@ -42,17 +44,23 @@ export function PayField(): ReactElement {
     <Place of={['payAmount', 'payUnit']}>
       <Field label={t('jobForm.pay')} error={error}>
         <View style={layout.wrap}>
-          <Input
-            {...useFollowedInput('payAmount')}
-            label={t('jobForm.pay')}
-            invalid={Boolean(error)}
-            inputMode="decimal"
-            autoComplete="off"
-            prefix={<Text variant="input">₹</Text>}
-            value={value}
-            onChangeText={onChange}
-            boxStyle={styles.amount}
-          />
+          <View style={layout.grow}>
+            {/* Unseen under the box, it keeps that wide enough for the longest amount at any text size. */}
+            <Text aria-hidden variant="input" style={styles.ruler}>
+              ₹ {formatAmount(LIMITS.payPaise)}
+            </Text>
+            <Input
+              {...useFollowedInput('payAmount')}
+              label={t('jobForm.pay')}
+              invalid={Boolean(error)}
+              inputMode="decimal"
+              autoComplete="off"
+              prefix={<Text variant="input">₹</Text>}
+              value={value}
+              onChangeText={onChange}
+              boxStyle={styles.box}
+            />
+          </View>
           {unitSwitch}
         </View>
       </Field>
@@ -62,6 +70,7 @@ export function PayField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  amount: { flexGrow: 1, flexBasis: 130 },
+  ruler: { minHeight: size.control, paddingHorizontal: space.xl, paddingVertical: space.sm, opacity: 0 },
+  box: { position: 'absolute', inset: 0 },
   units: { flexGrow: 2, maxWidth: '100%' },
 });
