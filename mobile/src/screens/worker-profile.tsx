@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { JobGone } from '@/components/applicants/JobGone';
 import { Screen } from '@/components/frame/Screen';

@@ -2,7 +2,7 @@ import type { AccountChange, Employer, PushRegistration } from '@hiring/domain/s
 import { and, desc, eq, notInArray } from 'drizzle-orm';
 import { now } from '../db/columns';
 import { inTransaction, onlyRow, type Database } from '../db/database';
-import { value, prepared } from '../db/prepared';
+import { prepared, value, valuesNamed } from '../db/prepared';
 import { employers } from '../db/schema/employers';
 import { pushTokens } from '../db/schema/push-tokens';
 import { Refused } from '../refused';
@@ -17,14 +17,17 @@ function toAccount(row: typeof employers.$inferSelect | undefined): Account {
   return { ...row, isNew: row.name === '' || row.city === '' };
 }
 
+const upsertEmployer = prepared((tx) =>
+  tx
+    .insert(employers)
+    .values(valuesNamed('phone'))
+    .onConflictDoUpdate({ target: employers.phone, set: valuesNamed('phone') })
+    .returning(),
+);
+
 /** The account of that number, made now if there is none. */
 export async function employerWithPhone(tx: Database, phone: string): Promise<Account> {
-  const rows = await tx
-    .insert(employers)
-    .values({ phone })
-    .onConflictDoUpdate({ target: employers.phone, set: { phone } })
-    .returning();
-  return toAccount(onlyRow(rows));
+  return toAccount(onlyRow(await upsertEmployer(tx, { phone })));
 }
 
 const selectEmployer = (db: Database) =>

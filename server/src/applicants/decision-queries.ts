@@ -3,7 +3,7 @@ import type { Application, ApplicationChange, Decisions } from '@hiring/domain/s
 import { decide, type Decision, type Standing } from '@hiring/domain/status';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { inTransaction, type Database } from '../db/database';
-import { prepared, value, preparedSql, jsonRows } from '../db/prepared';
+import { jsonRows, prepared, preparedSql, value } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import { jobs } from '../db/schema/jobs';
 import { workers } from '../db/schema/workers';

@@ -1,36 +1,22 @@
-import type { ApplicantFilter, ApplicantSort } from '@hiring/domain/applicant-view';
-import type { ApplicantsPage, ApplicantsQuery } from '@hiring/domain/schemas/application';
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { ApplicantFilter, ApplicantSort, FilterCounts } from '@hiring/domain/applicant-view';
+import type { Reach } from '@hiring/domain/match-score';
+import type { Applicant, ApplicantsPage, ApplicantsQuery } from '@hiring/domain/schemas/application';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { lastContact, lastOutcome } from '../contacts/queries';
-import { type Database } from '../db/database';
+import type { Database } from '../db/database';
 import { jsonRow } from '../db/json-row';
 import { pageSize, readCursor, toPage } from '../db/paging';
-import { value, prepared, type Prepared } from '../db/prepared';
+import { prepared, preparedSql, value, type Prepared } from '../db/prepared';
 import { applications } from '../db/schema/applications';
-import { jobs } from '../db/schema/jobs';
 import { workers } from '../db/schema/workers';
 import { findOwnJob, isOwnJob, type OwnJob } from '../jobs/queries';
 import { found } from '../refused';
 import { countsOf, FILTERS, isApplicant } from './filters';
 import { CURSORS, NARROWING, narrowingValues, SORT_VALUES, sortKeyOf } from './view-conditions';
-import { shownReach, shownWorker, workerColumns } from './worker-view';
+import { shownReach, shownWorker, workerColumns, type LocatedWorker } from './worker-view';
 
 const ofJob = and(eq(applications.jobId, value('jobId')), isApplicant);
 const toWorker = eq(workers.id, applications.workerId);
-
-/** The job's city and the four counts; no row when the job is not this employer's. */
-function summaryQuery(db: Database, narrowing?: SQL) {
-  // PostgreSQL drops a left join that nothing reads.
-  const counts = db
-    .select({ counts: countsOf(FILTERS) })
-    .from(applications)
-    .leftJoin(workers, toWorker)
-    .where(and(ofJob, narrowing));
-  return db
-    .select({ cityId: jobs.cityId, counts: sql<ApplicantsPage['counts']>`${counts}` })
-    .from(jobs)
-    .where(isOwnJob);
-}
 
 interface Shape {
   filter: ApplicantFilter;
@@ -39,43 +25,45 @@ interface Shape {
   isNarrowed: boolean;
 }
 
-function rowsQuery(db: Database, { filter, sort, isLaterPage, isNarrowed }: Shape) {
-  const key = sortKeyOf(sort);
-  const cursor = Object.keys(key).map((part) => value(part));
-  return db
-    .select({
-      applicant: jsonRow({
-        ...getTableColumns(applications),
-        worker: jsonRow(workerColumns),
-        lastContact,
-        lastOutcome,
-      }),
-      sortValue: SORT_VALUES[sort] ?? sql<number>`0`,
-    })
-    .from(applications)
-    .innerJoin(workers, toWorker)
-    .where(
-      and(
-        ofJob,
-        FILTERS[filter],
-        isNarrowed ? NARROWING : undefined,
-        isLaterPage ? sql`${Object.values(key)} < ${cursor}` : undefined,
-      ),
-    )
-    .orderBy(...Object.values(key).map((part) => desc(part)))
-    .limit(pageSize);
+interface Page {
+  cityId: string;
+  counts: FilterCounts;
+  rows: (Omit<Applicant, 'worker' | keyof Reach> & { worker: LocatedWorker; sortValue: number })[];
 }
 
-const plainSummary = prepared((db) => summaryQuery(db));
-const narrowedSummary = prepared((db) => summaryQuery(db, NARROWING));
+// It takes the table's name for the rest of the statement, so the counts and the rows share one search.
+const withNarrowed = sql`with applications as materialized (
+  select applications.* from applications join workers on ${toWorker} where ${and(ofJob, NARROWING)})`;
 
-const rowsByShape = new Map<string, Prepared<Awaited<ReturnType<typeof rowsQuery>>>>();
+/** One statement, so that the counts agree with the rows. No row when the job is not this employer's. */
+function pageQuery({ filter, sort, isLaterPage, isNarrowed }: Shape): Prepared<Page[]> {
+  const key = sortKeyOf(sort);
+  const afterCursor = sql`${Object.values(key)} < ${Object.keys(key).map((part) => value(part))}`;
+  const row = jsonRow({
+    ...getTableColumns(applications),
+    worker: jsonRow(workerColumns),
+    lastContact,
+    lastOutcome,
+    sortValue: SORT_VALUES[sort] ?? sql`0`,
+  });
+  return preparedSql<Page>(sql`
+    ${isNarrowed ? withNarrowed : undefined}
+    select city_id as "cityId", (select ${countsOf(FILTERS)} from applications where ${ofJob}) as counts,
+      to_json(array(
+        select ${row} from applications join workers on ${toWorker}
+        where ${and(ofJob, FILTERS[filter], isLaterPage ? afterCursor : undefined)}
+        order by ${sql.join(Object.values(key).map(desc), sql`, `)} limit ${pageSize}
+      )) as rows
+    from jobs where ${isOwnJob}`);
+}
 
-function rowsIn(shape: Shape) {
+const pageQueries = new Map<string, Prepared<Page[]>>();
+
+function pageQueryFor(shape: Shape): Prepared<Page[]> {
   const key = Object.values(shape).join();
-  const rows = rowsByShape.get(key) ?? prepared((db) => rowsQuery(db, shape));
-  rowsByShape.set(key, rows);
-  return rows;
+  const query = pageQueries.get(key) ?? pageQuery(shape);
+  pageQueries.set(key, query);
+  return query;
 }
 
 export async function listApplicants(
@@ -89,22 +77,19 @@ export async function listApplicants(
   const values = { ...job, ...narrowing, present, sortValue, appliedAt, id, limit: limit + 1 };
   const shape = { filter, sort, isLaterPage: id !== undefined, isNarrowed: narrowing !== undefined };
 
-  const { cityId, counts } = found(await (narrowing ? narrowedSummary : plainSummary)(db, values));
-  const rows = await rowsIn(shape)(db, values);
-
-  const { items, nextCursor } = toPage(rows, limit, ({ applicant, sortValue }) => [
+  const { cityId, counts, rows } = found(await pageQueryFor(shape)(db, values));
+  const { items, nextCursor } = toPage(rows, limit, (row) => [
     sort,
-    applicant.status !== 'withdrawn',
-    sortValue,
-    applicant.appliedAt,
-    applicant.id,
+    row.status !== 'withdrawn',
+    row.sortValue,
+    row.appliedAt,
+    row.id,
   ]);
   return {
     // Filled in where they are: copying fifty wide objects shows in a profile.
-    items: items.map(({ applicant }) =>
-      Object.assign(applicant, shownReach(cityId, applicant.worker), {
-        jobId: job.jobId,
-        worker: shownWorker(applicant.worker, applicant.status !== 'withdrawn'),
+    items: items.map((row) =>
+      Object.assign(row, shownReach(cityId, row.worker), {
+        worker: shownWorker(row.worker, row.status !== 'withdrawn'),
       }),
     ),
     nextCursor,

@@ -1,7 +1,7 @@
-import { eq, gt, and } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { now, secondsFromNow } from '../db/columns';
 import type { Database } from '../db/database';
-import { prepared, valuesNamed } from '../db/prepared';
+import { prepared, value, valuesNamed } from '../db/prepared';
 import { signInCodes } from '../db/schema/sign-ins';
 
 const CODE_SECONDS = 5 * 60;
@@ -26,8 +26,18 @@ export async function storeCode(db: Database, code: HashedCode): Promise<void> {
   await upsertCode(db, code);
 }
 
+const ofPhone = eq(signInCodes.phoneHash, value('phoneHash'));
+const deleteCode = prepared((tx) => tx.delete(signInCodes).where(ofPhone));
+const lockedLiveCode = prepared((tx) =>
+  tx
+    .select()
+    .from(signInCodes)
+    .where(and(ofPhone, gt(signInCodes.expiresAt, now)))
+    .for('update'),
+);
+
 export async function dropCode(tx: Database, phoneHash: string): Promise<void> {
-  await tx.delete(signInCodes).where(eq(signInCodes.phoneHash, phoneHash));
+  await deleteCode(tx, { phoneHash });
 }
 
 /** Uses the code up, or counts a wrong try. It does not throw, since the count must commit. */
@@ -35,13 +45,12 @@ export async function spendCode(
   tx: Database,
   { phoneHash, codeHash }: HashedCode,
 ): Promise<'right' | 'wrong_code' | 'code_expired'> {
-  const live = and(eq(signInCodes.phoneHash, phoneHash), gt(signInCodes.expiresAt, now));
-  const [stored] = await tx.select().from(signInCodes).where(live).for('update');
+  const [stored] = await lockedLiveCode(tx, { phoneHash });
   if (!stored) return 'code_expired';
 
   const isRight = stored.codeHash === codeHash;
   const wrongTries = stored.wrongTries + 1;
   if (isRight || wrongTries === WRONG_TRIES) await dropCode(tx, phoneHash);
-  else await tx.update(signInCodes).set({ wrongTries }).where(live);
+  else await tx.update(signInCodes).set({ wrongTries }).where(eq(signInCodes.phoneHash, phoneHash));
   return isRight ? 'right' : 'wrong_code';
 }

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { LIMITS } from '@hiring/domain/limits';
 import { employerWithPhone } from '../account/queries';
 import type { Context } from '../context';
-import { type Window, DAY_SECONDS, giveBackUses, countUses } from '../db/counters';
+import { countUses, DAY_SECONDS, giveBackUses, type Window } from '../db/counters';
 import { inTransaction } from '../db/database';
 import { Refused } from '../refused';
 import type { Settings } from '../settings';

@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import { now, secondsFromNow } from '../db/columns';
 import { inTransaction, onlyRow, type Database } from '../db/database';
-import { prepared, value } from '../db/prepared';
+import { prepared, value, valuesNamed } from '../db/prepared';
 import { pushTokens } from '../db/schema/push-tokens';
 import { refreshTokens, signIns } from '../db/schema/sign-ins';
 import { Refused } from '../refused';
@@ -17,19 +17,25 @@ export interface Grant {
 // The token is 256 random bits, so a plain hash is enough.
 const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
 
+const insertToken = prepared((tx) =>
+  tx.insert(refreshTokens).values(valuesNamed('hash', 'signInId', 'parentHash')),
+);
+
+const insertSignIn = prepared((tx) =>
+  tx
+    .insert(signIns)
+    .values({ employerId: value('employerId'), expiresAt: secondsFromNow(SIGN_IN_SECONDS) })
+    .returning(),
+);
+
 async function grant(tx: Database, signInId: string, parentHash: string | null): Promise<Grant> {
   const refreshToken = randomBytes(32).toString('base64url');
-  await tx.insert(refreshTokens).values({ hash: hashOf(refreshToken), signInId, parentHash });
+  await insertToken(tx, { hash: hashOf(refreshToken), signInId, parentHash });
   return { signInId, refreshToken };
 }
 
 export async function startSignIn(tx: Database, employerId: string): Promise<Grant> {
-  const { id } = onlyRow(
-    await tx
-      .insert(signIns)
-      .values({ employerId, expiresAt: secondsFromNow(SIGN_IN_SECONDS) })
-      .returning(),
-  );
+  const { id } = onlyRow(await insertSignIn(tx, { employerId }));
   return grant(tx, id, null);
 }
 

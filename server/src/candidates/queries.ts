@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { workerColumns, type LocatedWorker } from '../applicants/worker-view';
-import { type Database } from '../db/database';
+import type { Database } from '../db/database';
 import { prepared, value } from '../db/prepared';
 import { applications, type ApplicationRow } from '../db/schema/applications';
 import { employers } from '../db/schema/employers';

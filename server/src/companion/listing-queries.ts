@@ -2,7 +2,7 @@ import { LIMITS } from '@hiring/domain/limits';
 import type { Inbox, ListedJobsPage, ListedJobsQuery } from '@hiring/domain/schemas/companion';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { isApplicant } from '../applicants/filters';
-import { type Database } from '../db/database';
+import type { Database } from '../db/database';
 import { jsonRow } from '../db/json-row';
 import { NEWEST, newestFirst, pageSize, readCursor, toPage } from '../db/paging';
 import { prepared, value, type Prepared } from '../db/prepared';

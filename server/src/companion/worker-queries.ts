@@ -4,7 +4,7 @@ import type { Worker, WorkerProfile } from '@hiring/domain/schemas/worker';
 import { searchKey } from '@hiring/domain/text';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { inTransaction, onlyRow, type Database } from '../db/database';
-import { valuesNamed, prepared, value } from '../db/prepared';
+import { prepared, value, valuesNamed } from '../db/prepared';
 import { workers, type WorkerRow } from '../db/schema/workers';
 import { recount } from '../market/summary-queries';
 import { lockedWorker } from '../matching/locks';

@@ -1,7 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { now, secondsFromNow } from './columns';
-import { type Database } from './database';
-import { preparedSql, jsonRows, value, prepared } from './prepared';
+import type { Database } from './database';
+import { jsonRows, prepared, preparedSql, value } from './prepared';
 import { counters } from './schema/counters';
 
 export const DAY_SECONDS = 86_400;

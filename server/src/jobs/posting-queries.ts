@@ -8,7 +8,7 @@ import { eq } from 'drizzle-orm';
 import { lockEmployer } from '../account/queries';
 import { now } from '../db/columns';
 import { inTransaction, type Database } from '../db/database';
-import { valuesNamed, prepared, value } from '../db/prepared';
+import { prepared, value, valuesNamed } from '../db/prepared';
 import { jobs, type JobRow } from '../db/schema/jobs';
 import { followJobChange } from '../matching/job-queries';
 import { Refused } from '../refused';

@@ -1,6 +1,6 @@
 import type { PayAsks } from '@hiring/domain/schemas/market';
 import type { Database } from '../db/database';
-import { type Market, readPayAsks } from './queries';
+import { readPayAsks, type Market } from './queries';
 
 const LARGE_MARKET = 1000;
 const KEPT_MS = 60_000;

@@ -4,7 +4,7 @@ import { monthlyPay } from '@hiring/domain/pay';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { jsonRow } from '../db/json-row';
-import { value, type Prepared, preparedSql } from '../db/prepared';
+import { preparedSql, value, type Prepared } from '../db/prepared';
 import { workers } from '../db/schema/workers';
 import { cityIdsAround } from './geography';
 import type { RatedWorker } from './ranks';

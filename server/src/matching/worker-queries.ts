@@ -2,11 +2,11 @@ import { LIMITS } from '@hiring/domain/limits';
 import { MATCH_SCORE, POINTS } from '@hiring/domain/match-score';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { inTransaction, onlyRow, type Database } from '../db/database';
-import { value, preparedSql, prepared } from '../db/prepared';
+import { prepared, preparedSql, value } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import type { JobRow } from '../db/schema/jobs';
 import { matches } from '../db/schema/matches';
-import { type WorkerRow } from '../db/schema/workers';
+import type { WorkerRow } from '../db/schema/workers';
 import { notify, type News } from '../notifications/notify';
 import type { Task } from '../queue/task';
 import { nearbyCityIds } from './geography';
@@ -19,7 +19,7 @@ import {
   updateRating,
   type Listed,
 } from './list-queries';
-import { workerById, lockJobs, announceWorkerReads, waitForWorkerReads } from './locks';
+import { announceWorkerReads, lockJobs, waitForWorkerReads, workerById } from './locks';
 import { inListOrder, rankOf, rate } from './ranks';
 import { findBestWorkers, type FoundWorker } from './search-queries';
 

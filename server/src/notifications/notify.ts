@@ -1,7 +1,7 @@
 import type { Notification } from '@hiring/domain/schemas/notification';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { preparedSql, jsonRows } from '../db/prepared';
+import { jsonRows, preparedSql } from '../db/prepared';
 import { enqueue, type Task } from '../queue/task';
 
 export type Burst = Pick<Notification, 'employerId' | 'jobId' | 'kind'>;

@@ -2,7 +2,7 @@ import type { Language } from '@hiring/domain/language';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { now } from '../db/columns';
 import { inTransaction, onlyRow, type Database } from '../db/database';
-import { prepared, value, preparedSql } from '../db/prepared';
+import { prepared, preparedSql, value } from '../db/prepared';
 import { employers } from '../db/schema/employers';
 import { jobs } from '../db/schema/jobs';
 import { notifications } from '../db/schema/notifications';

@@ -3,7 +3,7 @@ import type { PageQuery } from '@hiring/domain/schemas/page';
 import { and, count, desc, eq, getTableColumns, inArray, not, sql } from 'drizzle-orm';
 import { inTransaction, onlyRow, type Database } from '../db/database';
 import { NEWEST, newestFirst, pageSize, readCursor, toPage } from '../db/paging';
-import { value, prepared } from '../db/prepared';
+import { prepared, value } from '../db/prepared';
 import { jobs } from '../db/schema/jobs';
 import { notifications } from '../db/schema/notifications';
 import { workers } from '../db/schema/workers';

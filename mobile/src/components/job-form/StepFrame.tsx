@@ -1,4 +1,4 @@
-import { STEPS, stepOf, type Step } from '@hiring/domain/job-form';
+import { stepOf, STEPS, type Step } from '@hiring/domain/job-form';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useRef, type ReactElement, type ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
-import { type Color } from '@/constants/tokens';
+import type { Color } from '@/constants/tokens';
 import { inks } from './paints';
 
 export type IconName = keyof typeof Ionicons.glyphMap;

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { typography, type Color } from '@/constants/tokens';
 import { inks } from './paints';
 
