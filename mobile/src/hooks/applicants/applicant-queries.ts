@@ -72,8 +72,11 @@ export function useApplicantPages(
   const pages = useInfiniteQuery({
     ...brief,
     queryKey,
-    // The rows that the phone already has are painted first.
-    queryFn: ({ client, pageParam }) => afterPaint().then(() => loadPage(client, job.id, view, pageParam)),
+    async queryFn({ client, pageParam }) {
+      // The rows that the phone already has are painted first.
+      if (rosterOf(client, job.id).length > 0) await afterPaint();
+      return loadPage(client, job.id, view, pageParam);
+    },
     initialPageParam: null as PageEnd,
     getNextPageParam: (end) => end,
     staleTime: 'static',
