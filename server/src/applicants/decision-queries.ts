@@ -81,7 +81,6 @@ export function decideMany(db: Database, job: OwnJob, { changes }: Decisions): P
 
     const items = [...decided];
     await store(tx, items);
-
     return { items, refused };
   });
 }

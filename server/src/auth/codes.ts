@@ -50,18 +50,13 @@ function limitsOn(settings: Settings, phone: string, address: string): Limit[] {
 export async function issueCode(context: Context, phone: string, address: string): Promise<void> {
   const { db, settings, log, sendCode } = context;
   const limits = limitsOn(settings, phone, address);
-  const giveBack = (): Promise<void> =>
-    giveBackUses(
-      db,
-      limits.map(({ key }) => key),
-    );
 
   // In no transaction, which would hold up everyone behind the same carrier's address until it ended.
   const uses = await countUses(db, limits);
   for (const { key, most, refusal } of limits) {
     const over = uses.find((use) => use.key === key && use.count > most);
     if (!over) continue;
-    await giveBack();
+    await giveBackUses(db, uses);
     throw new Refused(refusal, { retryAfterSeconds: over.secondsLeft });
   }
 
@@ -70,7 +65,7 @@ export async function issueCode(context: Context, phone: string, address: string
     await sendCode(phone, code);
   } catch (err) {
     log.error({ err }, 'A sign-in code was not sent');
-    await giveBack();
+    await giveBackUses(db, uses);
     throw new Refused('sms_failed');
   }
   // Stored only once sent: otherwise a failing gateway would hand out uncounted codes to guess at.
@@ -86,7 +81,7 @@ export async function signInWithCode(
     const verdict = await spendCode(tx, hashed(settings, phone, code));
     if (verdict !== 'right') return verdict;
     // A code after this one is no resend, so someone who signs out can sign in again at once.
-    await giveBackUses(tx, [resendKeyOf(settings, phone)]);
+    await giveBackUses(tx, [{ key: resendKeyOf(settings, phone) }]);
     const { id, isNew } = await employerWithPhone(tx, phone);
     return { ...(await startSignIn(tx, id)), employerId: id, isNew };
   });

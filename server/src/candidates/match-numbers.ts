@@ -24,8 +24,7 @@ export async function takeMatchNumber(context: Context, tie: Tie): Promise<boole
     const count = async (key: string): Promise<number> =>
       onlyRow(await countUses(tx, [{ key, seconds: DAY_SECONDS }])).count;
     if ((await count(given)) > 1 || (await count(today)) <= LIMITS.matchNumbersPerDay) return true;
-
-    await giveBackUses(tx, [given]);
+    await giveBackUses(tx, [{ key: given }]);
     return false;
   });
 }

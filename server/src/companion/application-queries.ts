@@ -45,7 +45,6 @@ export function applyToJob(db: Database, jobId: string, workerId: string): Promi
     const application = onlyRow(await upsertApplication(tx, { jobId, workerId, matchScore, wasMatch }));
     if (wasMatch) await refill(tx, job);
     await notify(tx, [{ kind: 'new_applicant', employerId: job.employerId, jobId, workerId }]);
-
     return { ...application, jobId };
   });
 }

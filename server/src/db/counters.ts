@@ -15,6 +15,8 @@ export interface Usage {
   key: string;
   count: number;
   secondsLeft: number;
+  /** Tells this window from a later one under the same key. */
+  endsAt: string;
 }
 
 const lapsed = sql`(counters.expires_at <= now() or counters.count = 0)`;
@@ -27,7 +29,8 @@ const upsertCounts = preparedSql<Usage>(sql`
   on conflict (key) do update set
     count = case when ${lapsed} then 1 else counters.count + 1 end,
     expires_at = case when ${lapsed} then excluded.expires_at else counters.expires_at end
-  returning key, count, extract(epoch from expires_at - clock_timestamp())::int as "secondsLeft"`);
+  returning key, count, expires_at::text as "endsAt",
+    extract(epoch from expires_at - clock_timestamp())::int as "secondsLeft"`);
 
 /** Counts one use in each window, which opens at its first. */
 export function countUses(db: Database, windows: Window[]): Promise<Usage[]> {
@@ -35,11 +38,13 @@ export function countUses(db: Database, windows: Window[]): Promise<Usage[]> {
 }
 
 const lowerCounts = preparedSql(sql`
-  update counters set count = count - 1
-  where key in (select key from counters where key = any(${value('keys')}) and count > 0 order by key for update)`);
+  update counters set count = count - 1 where key in (
+    select key from counters join ${jsonRows('uses')} as uses (key text, "endsAt" timestamptz) using (key)
+    where count > 0 and expires_at = coalesce("endsAt", expires_at) order by key for update of counters)`);
 
-export async function giveBackUses(db: Database, keys: string[]): Promise<void> {
-  await lowerCounts(db, { keys });
+/** A use with an `endsAt` goes back only to the window that counted it; one without, to the current window. */
+export async function giveBackUses(db: Database, uses: { key: string; endsAt?: string }[]): Promise<void> {
+  await lowerCounts(db, { uses: JSON.stringify(uses) });
 }
 
 const liveCounter = prepared((db) =>

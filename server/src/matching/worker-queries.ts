@@ -93,7 +93,6 @@ async function placeWorker(tx: Database, job: JobRow, worker: WorkerRow): Promis
     await rescoreMatch(tx, job, worker, listed);
   } else if (job.status === 'active' && rankOf(rating) > barOf(list)) {
     await admit(tx, job, worker, list);
-
     return true;
   }
   return false;

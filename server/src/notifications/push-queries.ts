@@ -70,7 +70,6 @@ export async function gatherBurst(db: Database, burst: Burst, gapSeconds: number
 
     const taken = await takeWaiting(tx, burst);
     const wantsPush = burst.kind === 'new_match' ? toggles.notifyMatches : toggles.notifyApplicants;
-
     const unread = taken.filter(({ read }) => !read);
     if (!wantsPush || unread.length === 0) return;
 

@@ -95,7 +95,7 @@ const switches = {
   requests: () => requests,
   pushes: () => queue.drain().then(() => gateways.pushes),
   expireAccessTokens: () => issued.splice(0).forEach((header) => expired.add(header)),
-  skipResendWait: (phone: string) => giveBackUses(db, [resendKeyOf(settings, e164(phone))]),
+  skipResendWait: (phone: string) => giveBackUses(db, [{ key: resendKeyOf(settings, e164(phone)) }]),
   idle: () => queue.drain(),
 };
 

@@ -16,7 +16,6 @@ export const matches = pgTable(
       .references(() => jobs.id, { onDelete: 'cascade' }),
     /** No foreign key: a worker's row is never deleted, and checking would lock fifty of them at each publish. */
     workerId: uuid('worker_id').notNull(),
-
     score: smallint('score').notNull(),
     near: boolean('near').notNull(),
     distanceKm: integer('distance_km'),
