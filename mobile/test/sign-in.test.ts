@@ -1,8 +1,8 @@
+import { calls } from './support/account';
 import { fill, launchApp, launchAs, screen, server, setConnection, signInByCode, tap } from './support/app';
 import { device } from './support/device';
 
 const PHONE = '+919876543210';
-const calls = async (path) => (await server.requests()).filter((request) => request.url.startsWith(path));
 
 async function askForCode(typed = PHONE) {
   await launchApp();
