@@ -51,14 +51,15 @@ export async function issueCode(context: Context, phone: string, address: string
   const { db, settings, log, sendCode } = context;
   const limits = limitsOn(settings, phone, address);
 
-  // In no transaction, which would hold up everyone behind the same carrier's address until it ended.
-  const uses = await countUses(db, limits);
-  for (const { key, most, refusal } of limits) {
-    const over = uses.find((use) => use.key === key && use.count > most);
-    if (!over) continue;
-    await giveBackUses(db, uses);
-    throw new Refused(refusal, { retryAfterSeconds: over.secondsLeft });
-  }
+  // A refusal rolls the counts back, so no other request ever sees them.
+  const uses = await inTransaction(db, async (tx) => {
+    const counted = await countUses(tx, limits);
+    for (const { key, most, refusal } of limits) {
+      const over = counted.find((use) => use.key === key && use.count > most);
+      if (over) throw new Refused(refusal, { retryAfterSeconds: over.secondsLeft });
+    }
+    return counted;
+  });
 
   const code = String(randomInt(10 ** LIMITS.codeLength)).padStart(LIMITS.codeLength, '0');
   try {
