@@ -76,6 +76,8 @@ export async function buildApp({
   await api.register(compress, {
     encodings: ['br', 'gzip'],
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
+    // A third quicker than the default, for a page that is 1% larger.
+    zlibOptions: { level: 5 },
     globalDecompression: false,
     // A page of any list is smaller, and compressing it in one call costs less time and memory than a stream.
     syncThreshold: 64 * 1024,

@@ -6,7 +6,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import { lastOutcome, neverContacted } from '../contacts/queries';
 import { cursorPart } from '../db/paging';
-import { value } from '../db/prepared';
+import { unseenValue, value } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import { workers } from '../db/schema/workers';
 import { holdsLoosely } from '../db/search';
@@ -47,7 +47,7 @@ export const CURSORS = Object.fromEntries(APPLICANT_SORTS.map((sort) => [sort, c
 >;
 
 const unlessUnset = (name: string, type: string, condition: SQL): SQL =>
-  sql`(${value(name)}::${sql.raw(type)} is null or ${condition})`;
+  sql`(${unseenValue(name, type)} is null or ${condition})`;
 
 /** The search and narrowing of any view, over applications joined to workers. It takes `narrowingValues`. */
 export const NARROWING = and(
@@ -62,7 +62,7 @@ export const NARROWING = and(
   unlessUnset(
     'contact',
     'text',
-    sql`case when ${value('contact')} = 'none' then ${neverContacted} else ${lastOutcome} = ${value('contact')} end`,
+    sql`case when ${unseenValue('contact', 'text')} = 'none' then ${neverContacted} else ${lastOutcome} = ${value('contact')} end`,
   ),
 );
 

@@ -10,6 +10,8 @@ export function connectToPostgres(url: string, poolSize = 10): Connection {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
+    // A new connection has to plan every prepared query again, so idle ones stay open.
+    idleTimeoutMillis: 0,
     connectionTimeoutMillis: 5_000,
     keepAlive: true,
     // A server that vanished in mid-transaction must not hold its locks for long.

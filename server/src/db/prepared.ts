@@ -7,6 +7,10 @@ export type Prepared<Result> = (db: Database, values?: object) => Promise<Result
 /** Stands for the entry of that name in the values that a prepared query is run with. */
 export const value = (name: string): SQL => sql`${sql.placeholder(name)}`;
 
+/** A `value` that switches a condition on or off. PostgreSQL plans afresh on every run if it can see one. */
+export const unseenValue = (name: string, type: string): SQL =>
+  sql`(select ${value(name)}::${sql.raw(type)})`;
+
 /** A `value` under each name, for an insert or an update. */
 export function valuesNamed<Name extends string>(...names: Name[]): Record<Name, SQL> {
   return Object.fromEntries(names.map((name) => [name, value(name)])) as Record<Name, SQL>;

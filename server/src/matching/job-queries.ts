@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { MATCH_SCORE } from '@hiring/domain/match-score';
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { prepared, value } from '../db/prepared';
+import { prepared, unseenValue, value } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import type { JobRow } from '../db/schema/jobs';
 import { matchBars, matches } from '../db/schema/matches';
@@ -50,7 +50,9 @@ const placeHolders = prepared((tx) =>
     .from(matches)
     .leftJoin(applications, inviteOfMatch)
     .innerJoin(workers, eq(workers.id, matches.workerId))
-    .where(and(isListed, workers.active, sql`(${isInvited} or ${value('status')} <> 'active')`)),
+    .where(
+      and(isListed, workers.active, sql`(${isInvited} or ${unseenValue('status', 'text')} <> 'active')`),
+    ),
 );
 
 const deleteOtherMatches = prepared((tx) =>
