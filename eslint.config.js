@@ -12,7 +12,8 @@ const mayNotImport = (files, regex, message, allowTypeImports = false) => ({
     ],
   },
 });
-const serverOrLayers = (...layers) => `^@hiring/server|/server/|^(@/|(\\.\\./)+)(${layers.join('|')})(/|$)`;
+const serverOrLayers = (...layers) =>
+  `^@hiring/server|/(server|demo)/|^(@/|(\\.\\./)+)(${layers.join('|')})(/|$)`;
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.data', 'test-results', 'playwright-report']),
@@ -52,7 +53,11 @@ export default defineConfig(
     '^fastify|routes$|/mobile/src/',
     'A query knows nothing of HTTP.',
   ),
-  mayNotImport(['mobile/src/**'], '^@hiring/server|/server/', 'The app reaches the server over HTTP.'),
+  mayNotImport(
+    ['mobile/src/**'],
+    '^@hiring/server|/(server|demo)/',
+    'The app reaches the server over HTTP, and knows no demo.',
+  ),
   mayNotImport(
     ['mobile/src/screens/**'],
     serverOrLayers('services'),

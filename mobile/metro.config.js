@@ -1,5 +1,4 @@
 const { getDefaultConfig } = require('expo/metro-config');
-const trimmed = require('./trim-libraries');
 
 const config = getDefaultConfig(__dirname);
 
@@ -8,11 +7,6 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-config.resolver.resolveRequest = (context, name, platform) => {
-  if (!context.dev && trimmed.has(name)) return { type: 'sourceFile', filePath: trimmed.get(name) };
-  // Imported by the app and required by its resolver, it would otherwise be bundled twice.
-  const isESMImport = context.isESMImport || name === 'react-hook-form';
-  return context.resolveRequest({ ...context, isESMImport }, name, platform);
-};
+if (process.env.DEMO_BUILD) config.resolver.resolveRequest = require('./demo/resolver');
 
 module.exports = config;

@@ -17,7 +17,15 @@ const STEPS = {
   web: {
     command: 'npm run build:web',
     made: 'mobile/dist/web/index.html',
-    from: ['package-lock.json', 'domain/src', 'mobile/src', 'mobile/assets', 'mobile/app.config.ts'],
+    from: [
+      'package-lock.json',
+      'domain/src',
+      'mobile/src',
+      'mobile/demo',
+      'mobile/assets',
+      'mobile/app.config.ts',
+      'mobile/metro.config.js',
+    ],
   },
 };
 

@@ -8,7 +8,7 @@ const host =
 if (!host) throw new Error('This computer is on no network. Join the phone’s Wi-Fi, or set HOST.');
 const port = process.env.PORT ?? '8080';
 
-const env = { ...process.env, HOST: host, PORT: port, SERVER_URL: `http://${host}:${port}` };
+const env = { ...process.env, DEMO_BUILD: '1', HOST: host, PORT: port, SERVER_URL: `http://${host}:${port}` };
 const children = [
   spawn(process.execPath, ['server/dist/cli.js', 'demo'], { env, stdio: ['ignore', 'inherit', 'inherit'] }),
   spawn(process.execPath, ['scripts/expo.js', 'start', ...process.argv.slice(2)], { env, stdio: 'inherit' }),

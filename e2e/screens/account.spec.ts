@@ -38,7 +38,7 @@ inEachLanguage((text) => {
 
   test('Settings', async ({ page, server }) => {
     await openAs(page, server, await server.signIn(), 'settings');
-    await expect(button(page, text.notifications.sendTest)).toBeVisible();
+    await expect(page.getByRole('switch').first()).toBeChecked();
     await inspect(page, 'settings');
     for (const dialog of ['signOut', 'deleteAccount']) {
       await button(page, text.settings[dialog]).click();

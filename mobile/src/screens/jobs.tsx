@@ -10,14 +10,12 @@ import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { FailureNotice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
-import { Text } from '@/components/ui/Text';
 import { Waiting } from '@/components/ui/Waiting';
 import { radius, shadows, size, space } from '@/constants/tokens';
 import { useOnline } from '@/hooks/device/useOnline';
 import { useOpenJobForm } from '@/hooks/job-form/useOpenJobForm';
 import { useJobBoard } from '@/hooks/jobs/useJobBoard';
 import { JOB_TABS, type JobTab } from '@/hooks/jobs/useJobs';
-import { useServerMode } from '@/hooks/useServerMode';
 import { useText } from '@/hooks/useText';
 
 const TABS = Object.keys(JOB_TABS) as JobTab[];
@@ -26,7 +24,6 @@ const POST_BUTTON_ROOM = size.control + space.xl;
 export function JobsScreen(): ReactElement {
   const t = useText();
   const online = useOnline();
-  const isDemo = useServerMode() === 'demo';
   const { post } = useOpenJobForm();
   const [tab, setTab] = useState<JobTab>('active');
   const [pulled, setPulled] = useState(false);
@@ -46,11 +43,6 @@ export function JobsScreen(): ReactElement {
   return (
     <Screen header={<HomeHeader />} headerBackground="band" toastLift={POST_BUTTON_ROOM}>
       <View style={styles.top}>
-        {isDemo && (
-          <Text variant="small" color="secondary" centered>
-            {t('common.demo')}
-          </Text>
-        )}
         <Segments
           tabs
           label={t('jobs.title')}

@@ -1,4 +1,3 @@
-import type { About } from '@hiring/domain/schemas/about';
 import type { SignedIn } from '@hiring/domain/schemas/auth';
 import { send } from './http';
 
@@ -8,8 +7,4 @@ export function requestCode(phone: string): Promise<void> {
 
 export function verifyCode(phone: string, code: string): Promise<SignedIn> {
   return send('POST', '/auth/otp/verify', { body: { phone, code } });
-}
-
-export function fetchAbout(): Promise<About> {
-  return send('GET', '/about');
 }

@@ -3,24 +3,18 @@ import { View } from 'react-native';
 import { layout } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { usePushPermission } from '@/hooks/push/usePushPermission';
-import { useTestPush } from '@/hooks/push/useTestPush';
 import { useText } from '@/hooks/useText';
 import { PushToggle } from './PushToggle';
 import { SettingsGroup } from './SettingsGroup';
-import { SettingsRow } from './SettingsRow';
 
 export function PushSettings(): ReactElement {
   const t = useText();
   const { permission, turnOn } = usePushPermission();
-  const sendTest = useTestPush();
   return (
     <View style={layout.stack}>
       <SettingsGroup caption={t('notifications.title')}>
         <PushToggle setting="notifyApplicants" icon="person-add-outline" />
         <PushToggle setting="notifyMatches" icon="sparkles-outline" />
-        {sendTest && (
-          <SettingsRow icon="flask-outline" label={t('notifications.sendTest')} onPress={sendTest} />
-        )}
       </SettingsGroup>
       {permission && permission !== 'granted' && (
         <Notice

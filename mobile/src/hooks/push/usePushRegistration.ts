@@ -4,7 +4,8 @@ import { Platform } from 'react-native';
 import { keys } from '@/hooks/query-keys';
 import { useLanguage } from '@/hooks/useText';
 import { addPushToken } from '@/services/account.service';
-import { usePushPermission, usePushService } from './usePushPermission';
+import { devicePush } from '@/services/device/push';
+import { usePushPermission } from './usePushPermission';
 
 /** Done once per launch, and tried again on reconnecting and every minute until it works. */
 const untilDone = {
@@ -18,7 +19,6 @@ const untilDone = {
 /** Keeps the server told of this phone's token and language. It never prompts. */
 export function usePushRegistration(): void {
   const client = useQueryClient();
-  const push = usePushService();
   const { permission } = usePushPermission();
   const language = useLanguage();
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
@@ -26,9 +26,9 @@ export function usePushRegistration(): void {
   const { data: token } = useQuery({
     ...untilDone,
     queryKey: keys.pushToken,
-    queryFn: push && permission === 'granted' ? () => push.register() : skipToken,
+    queryFn: devicePush && permission === 'granted' ? devicePush.register : skipToken,
   });
-  useEffect(() => push?.onNewToken((next) => client.setQueryData(keys.pushToken, next)), [push, client]);
+  useEffect(() => devicePush?.onNewToken((next) => client.setQueryData(keys.pushToken, next)), [client]);
 
   useQuery({
     ...untilDone,

@@ -18,7 +18,6 @@ export const common = {
   unreachable: 'Could not reach the server. Check your connection.',
   crashedTitle: 'Something went wrong',
   crashedHint: 'Your jobs and drafts are safe. Check your connection and try again.',
-  demo: 'Demo: all workers are samples',
   city: 'City',
   chooseCity: 'Choose a city',
   searchCity: 'Search for a city',

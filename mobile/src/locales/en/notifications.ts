@@ -16,7 +16,4 @@ export const notifications = {
   notNow: 'Not now',
   off: 'Notifications are off for this app. Turn them on to know as soon as someone applies.',
   openPhoneSettings: 'Open phone settings',
-  sendTest: 'Send a test notification',
-  nothingToTest: 'Nothing to show yet. Post a job and wait for an applicant.',
-  open: 'Open',
 };

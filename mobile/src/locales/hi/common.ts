@@ -20,7 +20,6 @@ export const common: typeof en.common = {
   unreachable: 'सर्वर से संपर्क नहीं हो सका। अपना इंटरनेट देखें।',
   crashedTitle: 'कुछ गड़बड़ हो गई',
   crashedHint: 'आपकी नौकरियाँ और ड्राफ़्ट सुरक्षित हैं। इंटरनेट देखकर फिर कोशिश करें।',
-  demo: 'डेमो: सभी कामगार नमूने हैं',
   city: 'शहर',
   chooseCity: 'शहर चुनें',
   searchCity: 'शहर खोजें',

@@ -18,7 +18,4 @@ export const notifications: typeof en.notifications = {
   notNow: 'अभी नहीं',
   off: 'इस ऐप की सूचनाएँ बंद हैं। चालू करें, ताकि आवेदन आते ही पता चले।',
   openPhoneSettings: 'फ़ोन की सेटिंग खोलें',
-  sendTest: 'टेस्ट सूचना भेजें',
-  nothingToTest: 'अभी दिखाने को कुछ नहीं। नौकरी डालें और आवेदन आने दें।',
-  open: 'खोलें',
 };

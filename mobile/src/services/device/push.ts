@@ -18,7 +18,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { textIn } from '@/locales/text';
-import type { PushService } from '@/services/push/push-service';
+import type { PushService } from '@/services/push-service';
 import { appLanguage } from '@/state/preferences';
 
 /** Both platforms hand over what the server put under `data.body`. Another sender's push has no job. */

@@ -1,4 +1,4 @@
-import type { PushService } from '@/services/push/push-service';
+import type { PushService } from '@/services/push-service';
 
 /** The server pushes only to phones. */
 export const devicePush: PushService | null = null;
