@@ -64,14 +64,14 @@ export const applicationChange = z.partial(
 );
 export type ApplicationChange = z.output<typeof applicationChange>;
 
-export const decisions = z.object({
-  changes: z.array(z.object({ id, status: decision })).check(z.minLength(1), z.maxLength(LIMITS.page)),
+export const changeBatch = z.object({
+  changes: z.array(z.extend(applicationChange, { id })).check(z.minLength(1), z.maxLength(LIMITS.page)),
 });
-export type Decisions = z.output<typeof decisions>;
+export type ChangeBatch = z.output<typeof changeBatch>;
 
 /** One refused change does not hold back the others. */
-export const decisionsResult = z.object({
+export const batchResult = z.object({
   items: z.array(application),
   refused: z.array(z.object({ id: z.string(), code: z.string(), message: z.string() })),
 });
-export type DecisionsResult = z.output<typeof decisionsResult>;
+export type BatchResult = z.output<typeof batchResult>;

@@ -3,8 +3,8 @@ import type {
   ApplicantsQuery,
   Application,
   ApplicationChange,
-  Decisions,
-  DecisionsResult,
+  BatchResult,
+  ChangeBatch,
 } from '@hiring/domain/schemas/application';
 import type { Candidate } from '@hiring/domain/schemas/candidate';
 import { request } from './http';
@@ -26,6 +26,6 @@ export function changeApplication(applicationId: string, change: ApplicationChan
   return request('PATCH', `/applications/${encodeURIComponent(applicationId)}`, { body: change });
 }
 
-export function sendDecisions(jobId: string, decisions: Decisions): Promise<DecisionsResult> {
-  return request('PATCH', `${jobPath(jobId)}/applications`, { body: decisions });
+export function changeApplications(jobId: string, batch: ChangeBatch): Promise<BatchResult> {
+  return request('PATCH', `${jobPath(jobId)}/applications`, { body: batch });
 }

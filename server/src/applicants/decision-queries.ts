@@ -1,5 +1,5 @@
 import type { Refusal } from '@hiring/domain/messages';
-import type { Application, ApplicationChange, Decisions } from '@hiring/domain/schemas/application';
+import type { Application, ApplicationChange, ChangeBatch } from '@hiring/domain/schemas/application';
 import { decide, type Decision, type Standing } from '@hiring/domain/status';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { inTransaction, type Database } from '../db/database';
@@ -42,44 +42,47 @@ function standingAfter(application: Held, to: Decision): Standing | Refusal {
   return decide(application, to) ?? 'application_move_not_allowed';
 }
 
+function withChange(application: Held, { status, ...marks }: ApplicationChange): Held | Refusal {
+  const standing = status && standingAfter(application, status);
+  return typeof standing === 'string' ? standing : { ...application, ...marks, ...standing };
+}
+
 export function changeApplication(
   db: Database,
   employerId: string,
   id: string,
-  { status, ...marks }: ApplicationChange,
+  change: ApplicationChange,
 ): Promise<Application> {
   return inTransaction(db, async (tx) => {
-    const application = found(await lockedApplications(tx, { employerId, ids: [id] }));
-    const standing = status && standingAfter(application, status);
-    if (typeof standing === 'string') throw new Refused(standing);
-    const changed = { ...application, ...marks, ...standing };
+    const changed = withChange(found(await lockedApplications(tx, { employerId, ids: [id] })), change);
+    if (typeof changed === 'string') throw new Refused(changed);
     await store(tx, [changed]);
     return changed;
   });
 }
 
-interface Decided {
+interface Changed {
   items: Application[];
   refused: { id: string; code: Refusal }[];
 }
 
 /** Applies the changes in order. One that is refused does not hold back the others. */
-export function decideMany(db: Database, job: OwnJob, { changes }: Decisions): Promise<Decided> {
+export function changeApplications(db: Database, job: OwnJob, { changes }: ChangeBatch): Promise<Changed> {
   return inTransaction(db, async (tx) => {
     await findOwnJob(tx, job);
     const named = await lockedApplications(tx, { ...job, ids: changes.map(({ id }) => id) });
     const held = new Map(named.filter(({ jobId }) => jobId === job.jobId).map((each) => [each.id, each]));
 
-    const decided = new Set<Held>();
-    const refused: Decided['refused'] = [];
-    for (const { id, status } of changes) {
-      const application = held.get(id);
-      const standing = application ? standingAfter(application, status) : 'not_found';
-      if (typeof standing === 'string') refused.push({ id, code: standing });
-      else if (application) decided.add(Object.assign(application, standing));
+    const changed = new Map<string, Held>();
+    const refused: Changed['refused'] = [];
+    for (const { id, ...change } of changes) {
+      const before = changed.get(id) ?? held.get(id);
+      const after = before ? withChange(before, change) : 'not_found';
+      if (typeof after === 'string') refused.push({ id, code: after });
+      else changed.set(id, after);
     }
 
-    const items = [...decided];
+    const items = [...changed.values()];
     await store(tx, items);
     return { items, refused };
   });

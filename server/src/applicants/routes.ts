@@ -5,13 +5,13 @@ import {
   applicantsQuery,
   application,
   applicationChange,
-  decisions,
-  decisionsResult,
+  batchResult,
+  changeBatch,
 } from '@hiring/domain/schemas/application';
 import type { Context } from '../context';
 import { forEmployer, idParams, ownJobOf, type Api } from '../http/api';
 import { languageFor } from '../http/errors';
-import { changeApplication, decideMany } from './decision-queries';
+import { changeApplication, changeApplications } from './decision-queries';
 import { applicantLanguagesOf, listApplicants } from './list-queries';
 
 export function applicantRoutes(api: Api, { db }: Context): void {
@@ -34,10 +34,10 @@ export function applicantRoutes(api: Api, { db }: Context): void {
     '/jobs/:id/applications',
     {
       config: forEmployer,
-      schema: { params: idParams, body: decisions, response: { 200: decisionsResult } },
+      schema: { params: idParams, body: changeBatch, response: { 200: batchResult } },
     },
     async (request) => {
-      const { items, refused } = await decideMany(db, ownJobOf(request), request.body);
+      const { items, refused } = await changeApplications(db, ownJobOf(request), request.body);
       const language = languageFor(request);
       return {
         items,

@@ -89,6 +89,21 @@ test('in a batch, a refused change does not hold back the others', async () => {
   expect((await list('status=hired')).items).toMatchObject([items[1]]);
 });
 
+test('a batch also marks people seen, even those whose decision it refuses', async () => {
+  const [stays, leaves] = [await newApplication(), await newApplication()];
+  await server.withdraw(jobId, leaves.workerId);
+  const changes = [stays, leaves].flatMap(({ id }) => [
+    { id, seenByEmployer: true },
+    { id, status: 'hired' },
+  ]);
+  const { refused } = await employer.ok('PATCH', `/jobs/${jobId}/applications`, { changes });
+  expect(refused).toMatchObject([{ id: leaves.id, code: 'worker_withdrew' }]);
+  expect((await list('')).items).toMatchObject([
+    { id: stays.id, seenByEmployer: true, status: 'hired' },
+    { id: leaves.id, seenByEmployer: true, status: 'withdrawn' },
+  ]);
+});
+
 test.each([
   ['%', ['100% Ravi']],
   ['_', []],

@@ -1,20 +1,10 @@
-import { LIMITS } from '@hiring/domain/limits';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useOnline } from '@/hooks/device/useOnline';
 import { keys } from '@/hooks/query-keys';
-import { changeApplication, sendDecisions } from '@/services/applicants.service';
-import { recordContact } from '@/services/contacts.service';
-import { RequestFailure } from '@/services/request-failure';
+import { sendFront } from '@/services/changes.service';
 import { sendInTurn } from '@/services/turns';
-import {
-  changes,
-  retrySending,
-  settleChanges,
-  useSending,
-  type QueuedChange,
-  type RefusedChange,
-} from '@/state/changes';
+import { changes, retrySending, settleChanges, useSending } from '@/state/changes';
 import { currentSession, useSession } from '@/state/session';
 import { hideToast } from '@/state/toast';
 import { keepAccepted } from './roster';
@@ -24,49 +14,13 @@ const TYPING_PAUSE_MS = 800;
 const LONGEST_WAIT_MS = 30_000;
 const PROFILES_REREAD = 10;
 
-type QueuedDecision = Extract<QueuedChange, { kind: 'decision' }>;
-
-/** The decisions at the front of the queue. Each person is in it once, so that repeating it is harmless. */
-function leadingDecisions(waiting: QueuedChange[], jobId: string): QueuedDecision[] {
-  const batch: QueuedDecision[] = [];
-  for (const change of waiting.slice(0, LIMITS.page)) {
-    if (change.kind !== 'decision' || change.jobId !== jobId) break;
-    if (batch.some(({ workerId }) => workerId === change.workerId)) break;
-    batch.push(change);
-  }
-  return batch;
-}
-
-/** Sends `first`, or the decisions that start with it, in one request, and answers with those refused. */
-async function deliver(first: QueuedChange, decisions: QueuedDecision[]): Promise<RefusedChange[]> {
-  if (first.kind === 'seen') await changeApplication(first.applicationId, { seenByEmployer: true });
-  if (first.kind === 'note') await changeApplication(first.applicationId, { note: first.note });
-  if (first.kind === 'contact')
-    await recordContact(first.jobId, { ...first.contact, workerId: first.workerId });
-  if (first.kind !== 'decision') return [];
-  const { refused } = await sendDecisions(first.jobId, {
-    changes: decisions.map(({ applicationId, to }) => ({ id: applicationId, status: to })),
-  });
-  return decisions.flatMap((decision) =>
-    refused
-      .filter(({ id }) => id === decision.applicationId)
-      .map(({ message }) => ({ ...decision, reason: message })),
-  );
-}
-
 async function sendNext(client: QueryClient, employerId: string): Promise<void> {
   const isSignedIn = (): boolean => currentSession()?.employerId === employerId;
   const { waiting } = changes.get();
   const [first] = waiting;
   if (!first || !isSignedIn()) return;
   const { jobId } = first;
-  const decisions = leadingDecisions(waiting, jobId);
-  const sent = decisions.length > 0 ? decisions : [first];
-
-  const refused = await deliver(first, decisions).catch((error: unknown) => {
-    if (!(error instanceof RequestFailure) || error.isPassing) throw error;
-    return sent.map((change) => ({ ...change, reason: error.message }));
-  });
+  const { sent, refused } = await sendFront(first, waiting);
   if (!isSignedIn()) return;
   keepAccepted(
     client,
