@@ -62,6 +62,10 @@ export async function buildApp({
     await connection.close();
   });
 
+  // Many clients name a content type on every request, which Fastify refuses when there is no body.
+  api.addHook('onRequest', async ({ headers }) => {
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+  });
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(answerError);

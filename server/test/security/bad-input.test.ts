@@ -60,6 +60,14 @@ test('a malformed, oversized or deeply nested body is refused', async () => {
   }
 });
 
+test('a request that needs no body may still name a content type', async () => {
+  const headers = { 'content-type': 'application/json' };
+  const { id } = await server.addWorker();
+  expect((await server.companion('DELETE', `/companion/workers/${id}`, undefined, { headers })).status).toBe(
+    204,
+  );
+});
+
 test('no value in any field of a body is a server error', async () => {
   const fields = table.routes.flatMap((route) =>
     Object.keys(route.body ?? {}).map((field) => ({ route, field })),
