@@ -1,6 +1,7 @@
 /** Limits that both the app and the server state or enforce. Text lengths count characters. */
 export const LIMITS = {
   codeLength: 6,
+  codeSeconds: 5 * 60,
   resendSeconds: 30,
   name: 80,
   titleMin: 3,

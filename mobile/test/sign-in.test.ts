@@ -35,6 +35,21 @@ test('a wrong code shows an error, and the right one still works', async () => {
   expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
 });
 
+test('a code can still be entered after the phone has ended the app, until it expires', async () => {
+  await askForCode();
+  await screen.findByLabelText('Code');
+  await launchApp();
+  await fill('Code', await server.codeFor(PHONE));
+  await screen.findByLabelText('Your name');
+  expect(device.keychain.get('hiring.sent-code')).not.toContain(PHONE);
+
+  device.keychain.clear();
+  const sent = { phone: PHONE, resendAt: 0, expiresAt: Date.now() - 1 };
+  device.keychain.set('hiring.sent-code', JSON.stringify({ state: { sent }, version: 1 }));
+  await launchApp();
+  expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
+});
+
 test('asking again inside 30 seconds keeps the timer running', async () => {
   await askForCode();
   await tap('Change number');
@@ -71,7 +86,7 @@ test("the language follows the phone's until one is chosen, also for the server'
   expect(await screen.findByRole('alert')).toHaveTextContent(/कोड गलत है/);
   await tap('English', 'radio');
   await launchApp();
-  expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Code')).toBeOnTheScreen();
 });
 
 describe('an expired access token', () => {

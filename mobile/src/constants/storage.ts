@@ -4,6 +4,7 @@
  */
 export const stored = {
   session: { name: 'hiring.session', version: 1 },
+  sentCode: { name: 'hiring.sent-code', version: 1 },
   leaving: { name: 'hiring.leaving', version: 1 },
   preferences: { name: 'hiring.preferences', version: 1 },
   drafts: { name: 'hiring.drafts', version: 1 },

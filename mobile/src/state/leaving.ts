@@ -1,7 +1,5 @@
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { stored } from '@/constants/storage';
-import { secureStorage } from '@/services/device/secure-storage';
+import { createSecureStore } from './secure-store';
 
 interface Leaving {
   /** The refresh tokens of sign-outs that the server has not heard of yet. */
@@ -11,9 +9,4 @@ interface Leaving {
 }
 
 /** What is left to do after a sign-out or a deletion. It outlives the sign-in and the app. */
-export const useLeaving = create(
-  persist<Leaving>(() => ({ signOuts: [], deleting: null }), {
-    ...stored.leaving,
-    storage: createJSONStorage(() => secureStorage),
-  }),
-);
+export const useLeaving = createSecureStore<Leaving>(stored.leaving, { signOuts: [], deleting: null });

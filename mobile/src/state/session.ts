@@ -1,15 +1,8 @@
 import type { SignedIn } from '@hiring/domain/schemas/auth';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { stored } from '@/constants/storage';
-import { secureStorage } from '@/services/device/secure-storage';
+import { createSecureStore } from './secure-store';
 
-export const useSession = create(
-  persist<{ session: SignedIn | null }>(() => ({ session: null }), {
-    ...stored.session,
-    storage: createJSONStorage(() => secureStorage),
-  }),
-);
+export const useSession = createSecureStore<{ session: SignedIn | null }>(stored.session, { session: null });
 
 export function currentSession(): SignedIn | null {
   return useSession.getState().session;

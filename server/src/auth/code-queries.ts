@@ -1,10 +1,10 @@
+import { LIMITS } from '@hiring/domain/limits';
 import { and, eq, gt } from 'drizzle-orm';
 import { now, secondsFromNow } from '../db/columns';
 import type { Database } from '../db/database';
 import { prepared, value, valuesNamed } from '../db/prepared';
 import { signInCodes } from '../db/schema/sign-ins';
 
-const CODE_SECONDS = 5 * 60;
 const WRONG_TRIES = 5;
 
 export interface HashedCode {
@@ -16,7 +16,7 @@ const upsertCode = prepared((db) => {
   const row = {
     ...valuesNamed('phoneHash', 'codeHash'),
     wrongTries: 0,
-    expiresAt: secondsFromNow(CODE_SECONDS),
+    expiresAt: secondsFromNow(LIMITS.codeSeconds),
   };
   return db.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.phoneHash, set: row });
 });

@@ -5,11 +5,12 @@ import { useRef, useState } from 'react';
 import { useLanguage } from '@/hooks/useText';
 import { requestCode, verifyCode } from '@/services/auth.service';
 import type { RequestFailure } from '@/services/request-failure';
+import { awaitCode, useSentCode, type SentCode } from '@/state/sent-code';
 import { startSession } from '@/state/session';
 
 export interface SignIn {
   /** Null while the number is still being asked for. */
-  sent: { phone: string; resendAt: number } | null;
+  sent: SentCode | null;
   busy: boolean;
   /** `retry` is there when the same attempt may yet succeed. */
   error: { message: string; retry?: () => void } | null;
@@ -22,7 +23,7 @@ export interface SignIn {
 /** Plain state, not a query, so that the first screen loads without the query library. */
 export function useSignIn(): SignIn {
   const language = useLanguage();
-  const [sent, setSent] = useState<SignIn['sent']>(null);
+  const { sent } = useSentCode();
   const [error, setError] = useState<SignIn['error']>(null);
   const [busy, setBusy] = useState(false);
   // Autofill can deliver a code twice before the next render.
@@ -61,7 +62,8 @@ export function useSignIn(): SignIn {
           throw failure;
         },
       );
-      setSent({ phone, resendAt: Date.now() + wait * 1000 });
+      const now = Date.now();
+      awaitCode({ phone, resendAt: now + wait * 1000, expiresAt: now + LIMITS.codeSeconds * 1000 });
     });
   }
 
@@ -71,11 +73,15 @@ export function useSignIn(): SignIn {
     error,
     sendCode,
     checkCode(code, onRefused) {
-      if (sent) void attempt(async () => startSession(await verifyCode(sent.phone, code)), onRefused);
+      if (!sent) return;
+      void attempt(async () => {
+        startSession(await verifyCode(sent.phone, code));
+        awaitCode(null);
+      }, onRefused);
     },
     clearError: () => setError(null),
     changeNumber() {
-      setSent(null);
+      awaitCode(null);
       setError(null);
     },
   };
