@@ -1,8 +1,7 @@
+import { fitsTerm, searchTerms } from './applicant-search';
 import { STRONG_SCORE } from './match-score';
 import { monthlyPay } from './pay';
-import { skillsSearchedBy } from './role-search';
 import type { Applicant, ApplicantView } from './schemas/application';
-import { looseKey } from './text';
 
 export const APPLICANT_FILTERS = ['all', 'new', 'strong', 'recommended'] as const;
 export type ApplicantFilter = (typeof APPLICANT_FILTERS)[number];
@@ -15,7 +14,7 @@ export const APPLICANT_SORTS = ['best', 'newest', 'pay', 'experience'] as const;
 export type ApplicantSort = (typeof APPLICANT_SORTS)[number];
 
 /** `none`: never called or messaged. The others are the latest outcome on record. */
-export const CONTACT_STATES = ['none', 'call_back', 'interested', 'no_answer'] as const;
+export const CONTACT_STATES = ['none', 'call_back', 'interested', 'no_answer', 'not_interested'] as const;
 
 /** What a view asks of an applicant besides its filter. */
 export type Narrowing = Omit<ApplicantView, 'filter' | 'sort'>;
@@ -31,19 +30,14 @@ export function isInFilter(applicant: Applicant, filter: ApplicantFilter): boole
 
 /** The server's search and narrowing, for applicants who are already on the phone. */
 function narrowedBy({ q, status, video, language, contact }: Narrowing): (one: Applicant) => boolean {
-  const sought = looseKey(q ?? '');
-  const skills = skillsSearchedBy(q ?? '');
-  const isFound = ({ name, locality, skills: own }: Applicant['worker']): boolean =>
-    [name, locality].some((text) => looseKey(text).includes(sought)) ||
-    own.some((skill) => skills.includes(skill));
-
+  const terms = searchTerms(q ?? '');
   return ({ worker, status: current, lastContact, lastOutcome }) =>
     (!status || current === status) &&
     (video === undefined || (worker.videoUrl !== null) === video) &&
     (!language || worker.languages.includes(language)) &&
     (contact !== 'none' || lastContact === null) &&
     (!contact || contact === 'none' || lastOutcome === contact) &&
-    (sought === '' || isFound(worker));
+    terms.every((term) => fitsTerm(worker, term));
 }
 
 export function countByFilter(applicants: readonly Applicant[], narrowing: Narrowing): FilterCounts {

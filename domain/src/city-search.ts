@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { cities, type City } from './cities';
 import { searchKey } from './text';
 
@@ -30,6 +31,8 @@ interface CityKeys {
   city: City;
   names: string[];
   nameTails: string[];
+  /** Of the two names that the app shows. Other names may be those of a part of the city. */
+  shownTails: string[];
   regionTails: string[];
   namesWithRegion: string[];
 }
@@ -42,12 +45,14 @@ function keysOf(city: City): CityKeys {
     city,
     names,
     nameTails: spellings.flatMap(wordTails),
+    shownTails: [city.name, city.hindiName].flatMap(wordTails),
     regionTails: regions.flatMap(wordTails),
     namesWithRegion: regions.map(fold).flatMap((region) => names.map((name) => name + region)),
   };
 }
 
-let allKeys: CityKeys[] | undefined;
+let builtKeys: CityKeys[] | undefined;
+const allKeys = (): CityKeys[] => (builtKeys ??= cities.map(keysOf));
 
 /** Best first. */
 const matchKinds: ((keys: CityKeys, typed: string) => boolean)[] = [
@@ -67,9 +72,30 @@ export function searchCities(query: string): City[] {
   const unfinished = typed.replace(/[ङञणनम]\u094d?$/, anusvara);
   const readings = unfinished === typed || unfinished === anusvara ? [typed] : [typed, unfinished];
 
-  const keys = (allKeys ??= cities.map(keysOf));
   const matches = readings.flatMap((reading) =>
-    matchKinds.flatMap((isMatch) => keys.filter((each) => isMatch(each, reading))),
+    matchKinds.flatMap((isMatch) => allKeys().filter((each) => isMatch(each, reading))),
   );
   return [...new Set(matches.map(({ city }) => city))];
+}
+
+/** The cities with a word in their shown name that starts with these three or more letters. */
+export function citiesNamed(text: string): City[] {
+  const typed = fold(text);
+  if (typed.length < 3) return [];
+  return allKeys()
+    .filter(({ shownTails }) => shownTails.some((tail) => tail.startsWith(typed)))
+    .map(({ city }) => city);
+}
+
+const MOST_SLIPS = 2;
+
+/** The cities that a misspelt name may mean, the likeliest first. */
+export function citiesSpeltLike(query: string): City[] {
+  const typed = fold(query);
+  if (typed.length < 2 * MOST_SLIPS) return [];
+  return allKeys()
+    .map(({ city, names }) => ({ city, slips: Math.min(...names.map((name) => distance(name, typed))) }))
+    .filter(({ slips }) => slips <= MOST_SLIPS)
+    .sort((a, b) => a.slips - b.slips)
+    .map(({ city }) => city);
 }

@@ -111,9 +111,10 @@ export function formOf(job: JobFields): JobForm {
   };
 }
 
-/** The same job for as long again, from its first working day after today. */
+/** The same job for as long again, from its first working day after today, or after its one day if that is later. */
 export function formToPostAgain(job: JobFields, today: Day): JobForm {
-  const week = [1, 2, 3, 4, 5, 6, 7].map((count) => dayAfter(today, count));
+  const last = isOneDay(job) && job.startDate > today ? job.startDate : today;
+  const week = [1, 2, 3, 4, 5, 6, 7].map((count) => dayAfter(last, count));
   const startDate = week.find((day) => isOneDay(job) || job.days.includes(weekdayOf(day))) ?? today;
   const endDate = job.endDate && dayAfter(startDate, daysBetween(job.startDate, job.endDate));
   return formOf({ ...job, startDate, endDate });

@@ -9,7 +9,8 @@ const OTHER_NAMES: Record<Category, string> = {
   driver: 'chauffeur,driving,chalak,चालक,ड्राईवर',
   cleaning:
     'maid,housemaid,cleaner,housekeeping,housekeeper,sweeper,dishwasher,safai,safaiwala,bai,kaamwali,kamwali,jhadu,pocha,बाई,कामवाली,झाड़ू,पोछा,मेड',
-  cooking: 'cook,chef,rasoiya,rasoia,bawarchi,halwai,khansama,maharaj,रसोइया,रसोईया,बावर्ची,हलवाई,कुक,शेफ़',
+  cooking:
+    'cook,chef,rasoiya,rasoia,bawarchi,halwai,khansama,maharaj,khana banane wali,khana banane wala,खाना बनाने वाली,खाना बनाने वाला,महाराज,रसोइया,रसोईया,बावर्ची,हलवाई,कुक,शेफ़',
   security_guard: 'guard,security,watchman,gatekeeper,chowkidar,chaukidar,darban,चौकीदार,दरबान,सिक्योरिटी',
   construction:
     'mason,labour,labourer,labor,mistri,mistry,mazdoor,majdoor,beldar,मिस्त्री,मज़दूर,राजमिस्त्री,बेलदार',
@@ -23,27 +24,37 @@ const OTHER_NAMES: Record<Category, string> = {
 // People type Hindi with or without the dot under a letter.
 const keyOf = (text: string): string => searchKey(text).replace(/\u093c/g, '');
 
-function namesOf(category: Category): string[] {
-  const { en, hi } = ROLE_NAMES[category];
-  return [en, hi, ...OTHER_NAMES[category].split(',')].filter(Boolean).map(keyOf);
+interface RoleKeys {
+  category: Category;
+  /** The English and the Hindi name, with a space before each word. */
+  listed: string;
+  names: string[];
 }
+
+function keysOf(category: Category): RoleKeys {
+  const { en, hi } = ROLE_NAMES[category];
+  const names = [en, hi, ...OTHER_NAMES[category].split(',')].filter(Boolean).map(keyOf);
+  return { category, listed: ` ${keyOf(`${en} ${hi}`)}`, names };
+}
+
+let builtKeys: RoleKeys[] | undefined;
+const allKeys = (): RoleKeys[] => (builtKeys ??= CATEGORIES.map(keysOf));
 
 /** The skills that a search for applicants means: those with a name or a word that starts with it. */
 export function skillsSearchedBy(query: string): Category[] {
   const key = keyOf(query);
   if (key === '') return [];
-  return CATEGORIES.filter((category) => {
-    const { en, hi } = ROLE_NAMES[category];
-    return ` ${keyOf(`${en} ${hi}`)}`.includes(` ${key}`) || namesOf(category).includes(key);
-  });
+  return allKeys()
+    .filter(({ listed, names }) => listed.includes(` ${key}`) || names.includes(key))
+    .map(({ category }) => category);
 }
 
 /** The listed role that a free-text role names, such as cleaning for "house maid". */
 export function listedRoleFor(typed: string): Category | undefined {
   const words = ` ${keyOf(typed).replace(/[.,/&()-]/g, ' ')} `;
-  return CATEGORIES.find(
-    (category) =>
+  return allKeys().find(
+    ({ category, names }) =>
       category !== 'other' &&
-      namesOf(category).some((name) => words.includes(` ${name} `) || words.includes(` ${name}s `)),
-  );
+      names.some((name) => words.includes(` ${name} `) || words.includes(` ${name}s `)),
+  )?.category;
 }

@@ -33,6 +33,11 @@ export function decide({ status, previousStatus }: Standing, to: Decision): Stan
   return status === 'applied' || status === 'shortlisted' ? { status: to, previousStatus: status } : null;
 }
 
+/** An erased worker can still be cleared away, but not taken on. */
+export function takesOn(decision: Decision): boolean {
+  return decision === 'shortlisted' || decision === 'hired';
+}
+
 export function canWithdraw(status: ApplicationStatus): boolean {
   return status === 'invited' || status === 'applied' || status === 'shortlisted';
 }

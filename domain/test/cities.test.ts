@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { cities, cityName, findCity } from '../src/cities';
-import { searchCities } from '../src/city-search';
+import { citiesSpeltLike, searchCities } from '../src/city-search';
 
 const idsFor = (query: string) => searchCities(query).map((city) => city.id);
 
@@ -103,5 +103,19 @@ describe('searching for a city', () => {
 
   it.each(['zzzz', '(del+hi)* x', '😀'])('finds nothing for %j', (query) => {
     expect(searchCities(query)).toEqual([]);
+  });
+});
+
+describe('a misspelt city', () => {
+  it.each([
+    ['luknow', 'lucknow'],
+    ['लखनउ', 'lucknow'],
+    ['कानपूर', 'kanpur'],
+    ['pnue', 'pune'],
+    ['banglore', 'bengaluru'],
+    ['zzzz', undefined],
+    ['xy', undefined],
+  ])('%j is likeliest to be %s', (query, id) => {
+    expect(citiesSpeltLike(query)[0]?.id).toBe(id);
   });
 });

@@ -86,6 +86,11 @@ test('a job reads back unchanged, and is posted again for as long from its next 
   });
 });
 
+test("tomorrow's one-day job is posted again for the day after", () => {
+  const job = read({ ...filled, endDate: filled.startDate }).fields;
+  expect(formToPostAgain(job, MONDAY)).toMatchObject({ startDate: '2027-02-17', endDate: '2027-02-17' });
+});
+
 test('pay comes to a shift in each unit, over midnight too', () => {
   const night = { startTime: '22:00', endTime: '05:30', days: [1, 2, 3, 4, 5, 6] };
   expect([

@@ -8,6 +8,7 @@ test.each([
   ['loaders', 'warehouse'],
   ['rasoiya', 'cooking'],
   ['रसोइया चाहिए', 'cooking'],
+  ['खाना बनाने वाली', 'cooking'],
   ['मजदूर', 'construction'],
   ['tailor', undefined],
   ['other', undefined],

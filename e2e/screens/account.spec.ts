@@ -17,6 +17,8 @@ inEachLanguage((text) => {
     await inspect(page, 'profile-setup');
     await page.getByRole('combobox').click();
     await inspect(page, 'city-sheet');
+    await page.getByLabel(text.common.searchCity).fill('luknow');
+    await inspect(page, 'city-misspelt');
   });
 
   test('Smart Matches and Notifications', async ({ page, server }) => {

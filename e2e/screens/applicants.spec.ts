@@ -68,7 +68,7 @@ inEachLanguage(({ applicants, contact, common }) => {
     await look('worker-profile-note');
     await tap(applicants.previous);
     await look('worker-profile-decided');
-    await tap(applicants.moveBack.applied);
+    await tap(applicants.takeBack.hired);
     await tap(common.back);
     await look('applicants');
 

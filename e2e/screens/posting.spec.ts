@@ -30,6 +30,10 @@ inEachLanguage(({ common, jobs, jobForm }) => {
     await button(page, common.cancel).click();
     await page.getByRole('tab', { name: jobs.tab.active }).click();
     await page.getByText('Cook').click();
+    await button(page, jobs.edit).click();
+    await button(page, jobForm.more).click();
+    await button(page, jobForm.leave).click();
+    await look('unsaved-edit');
     await button(page, jobs.move.closed.action).click();
     await look('close');
     await button(page, jobs.move.closed.confirm).click();

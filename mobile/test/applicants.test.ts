@@ -77,6 +77,23 @@ test('several are rejected in one request, without fetching the list again, and 
   await waitFor(async () => expect(await statuses()).toEqual(['applied', 'applied', 'applied']));
 });
 
+test('hiring several leaves out an erased worker, and the count leads to those hired', async () => {
+  const posted = await jobWith(['Asha Rani', 'Bala Murugan', 'Chetan Rao']);
+  await server.eraseWorker(posted.workers[2].id);
+  await launchOn(posted);
+  await row('Asha Rani');
+  await tap('Select several');
+  await tap(/^Asha/, 'checkbox');
+  await tap('Deleted worker', 'checkbox');
+  await tap('Hire');
+
+  await screen.findByText('Asha Rani hired · 1 left unchanged');
+  await tap('1 of 2 hired');
+  await expectListed(['Asha Rani']);
+  await filter('All, 1');
+  expect(screen.queryByText(/was not saved/)).toBeNull();
+});
+
 test('someone who applies meanwhile joins the end, until the list is put in order', async () => {
   const posted = await jobWith([{ name: 'Imran Ali', skills: ['driver'] }]);
   await launchOn(posted);
@@ -124,7 +141,7 @@ test('withdrawn, inactive and erased workers show as they are', async () => {
   expect(screen.getAllByRole('button', { name: /^Call / })).toHaveLength(1);
   await openRow('Bala Murugan');
   await screen.findByText(/has withdrawn their application/);
-  expect(screen.queryByRole('button', { name: /^(Call|Hire)$/ })).toBeNull();
+  for (const name of ['Call', 'Hire']) expect(await screen.findByRole('button', { name })).toBeDisabled();
 });
 
 test('pulling the list down brings whoever has applied since', async () => {

@@ -28,6 +28,14 @@ test('WhatsApp opens at the first tap with the whole offer, and is recorded as a
   expect(lastMessage()).toContain('Working days: Every day.');
 });
 
+test('someone who is hired is told so on WhatsApp', async () => {
+  await launchOn(await jobWith(['Sunita Devi']));
+  await openRow('Sunita Devi');
+  await tap('Hire');
+  await tap('WhatsApp');
+  expect(lastMessage()).toMatch(/is yours\..*Please reply to confirm/);
+});
+
 test('another message can be chosen, and its language is remembered', async () => {
   const posted = await jobWith(['Sunita Devi']);
   await launchOn(posted);
@@ -74,7 +82,7 @@ test('the question and the round of calls outlive the app, offline, and each cal
   await screen.findByText('How did the call with Ravi go?');
   await tap('Interested');
   await tap('Hire');
-  screen.getByText('1 of 2');
+  screen.getByText('1 of 2 contacted');
   await tap('Call next');
   await tap('Skip');
   expect(device.openedLinks).toEqual([`tel:${ravi.phone}`, `tel:${sunita.phone}`]);

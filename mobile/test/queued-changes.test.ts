@@ -38,6 +38,7 @@ test('offline changes show everywhere, outlive the app, and arrive once and in o
   await filter('New, 1');
   screen.getByText('1 of 2 hired');
   screen.getByText('Hired');
+  screen.getByText('Note');
 
   await goOnline();
   await waitFor(async () =>
@@ -65,7 +66,7 @@ test('a fresh answer does not undo a change that cannot get through, and a lost 
   await filter('All, 2');
   await filter('New, 1');
   screen.getByText('Hired');
-  await screen.findByText(/2 changes are saved on this phone/);
+  await screen.findByText(/1 change is saved on this phone/);
 
   await server.clearFaults();
   await server.fault({ method: 'PATCH', path: '/jobs/.*/applications', loseReply: true, times: 1 });

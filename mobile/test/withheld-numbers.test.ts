@@ -14,7 +14,7 @@ test('past 100 matches in a day, a profile opens without its number and says why
   await user.press(await filter('Smart Matches'));
   await openRow('Sunita Devi');
   await screen.findByText(/numbers of 100 matches today/);
-  expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
+  expect(await screen.findByRole('button', { name: 'Call' })).toBeDisabled();
 });
 
 test('a notification about a worker who has since been erased says that they are gone', async () => {
@@ -26,5 +26,5 @@ test('a notification about a worker who has since been erased says that they are
   await tap(/^Notifications/);
   await user.press(await screen.findByText('A former worker applied'));
   expect(await screen.findByText('This worker has deleted their account.')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
+  expect(await screen.findByRole('button', { name: 'Call' })).toBeDisabled();
 });

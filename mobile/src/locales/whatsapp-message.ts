@@ -1,5 +1,6 @@
 import type { Language } from '@hiring/domain/language';
 import type { Employer } from '@hiring/domain/schemas/account';
+import type { Candidate } from '@hiring/domain/schemas/candidate';
 import type { Job } from '@hiring/domain/schemas/job';
 import { todayInIndia } from '@hiring/domain/calendar';
 import { formatIn } from './format';
@@ -7,6 +8,11 @@ import { textIn } from './text';
 
 export const MESSAGE_KINDS = ['introduce', 'trial', 'confirm'] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
+
+/** Someone who is hired is told so, not asked whether they are interested. */
+export function usualMessageKind(candidate: Candidate | undefined): MessageKind {
+  return candidate?.application?.status === 'hired' ? 'confirm' : 'introduce';
+}
 
 /** The name to greet someone by. Initials and short titles, as in "Md Irfan", are no name by themselves. */
 export function callingName(name: string): string {

@@ -43,7 +43,10 @@ export function ApplicantsTab({ job, onSeeMatches }: { job: Job; onSeeMatches: (
     [navigation],
   );
   const narrow = useCallback(() => setNarrowing(true), []);
-  const summary = useMemo(() => <JobSummary job={job} />, [job]);
+  const summary = useMemo(
+    () => <JobSummary job={job} onSeeHired={state.showHired} />,
+    [job, state.showHired],
+  );
 
   return (
     <View style={layout.fill}>

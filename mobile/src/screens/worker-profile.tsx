@@ -65,8 +65,7 @@ export function WorkerProfileScreen({ route, navigation }: ScreenProps<'Worker'>
   const hired = job?.hiredCount
     ? ` · ${t('jobs.hired', { hired: job.hiredCount, headcount: job.headcount })}`
     : '';
-  const isWithdrawn = candidate?.application?.status === 'withdrawn';
-  const actions = job && candidate && !isWithdrawn && (
+  const actions = job && candidate && (
     <WorkerActions
       job={job}
       candidate={candidate}

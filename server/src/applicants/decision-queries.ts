@@ -1,6 +1,6 @@
 import type { Refusal } from '@hiring/domain/messages';
 import type { Application, ApplicationChange, ChangeBatch } from '@hiring/domain/schemas/application';
-import { decide, type Decision, type Standing } from '@hiring/domain/status';
+import { decide, takesOn, type Decision, type Standing } from '@hiring/domain/status';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { inTransaction, type Database } from '../db/database';
 import { jsonRows, prepared, preparedSql, value } from '../db/prepared';
@@ -35,9 +35,8 @@ async function store(tx: Database, changed: Application[]): Promise<void> {
 }
 
 function standingAfter(application: Held, to: Decision): Standing | Refusal {
-  // An erased worker can still be cleared away, but not taken on.
-  const takesOn = to !== application.status && (to === 'shortlisted' || to === 'hired');
-  if (application.erased && (takesOn || application.status === 'withdrawn')) return 'worker_unavailable';
+  const isTakenOn = to !== application.status && takesOn(to);
+  if (application.erased && (isTakenOn || application.status === 'withdrawn')) return 'worker_unavailable';
   if (application.status === 'withdrawn') return 'worker_withdrew';
   return decide(application, to) ?? 'application_move_not_allowed';
 }

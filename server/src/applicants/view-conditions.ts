@@ -1,12 +1,11 @@
+import { searchTerms } from '@hiring/domain/applicant-search';
 import { APPLICANT_SORTS, type ApplicantSort } from '@hiring/domain/applicant-view';
-import { skillsSearchedBy } from '@hiring/domain/role-search';
 import type { ApplicantView } from '@hiring/domain/schemas/application';
-import { looseKey } from '@hiring/domain/text';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import { lastOutcome, neverContacted } from '../contacts/queries';
 import { cursorPart } from '../db/paging';
-import { unseenValue, value } from '../db/prepared';
+import { jsonRows, unseenValue, value } from '../db/prepared';
 import { applications } from '../db/schema/applications';
 import { workers } from '../db/schema/workers';
 import { holdsLoosely } from '../db/search';
@@ -49,13 +48,14 @@ export const CURSORS = Object.fromEntries(APPLICANT_SORTS.map((sort) => [sort, c
 const unlessUnset = (name: string, type: string, condition: SQL): SQL =>
   sql`(${unseenValue(name, type)} is null or ${condition})`;
 
+const fitsEveryTerm = sql`not exists (
+  select from ${jsonRows('terms')} as term (text text, skills text[], "cityIds" text[])
+  where not (${holdsLoosely(workers.searchText, sql`term.text`)}
+    or ${workers.skills} && term.skills or ${workers.cityId} = any(term."cityIds")))`;
+
 /** The search and narrowing of any view, over applications joined to workers. It takes `narrowingValues`. */
 export const NARROWING = and(
-  unlessUnset(
-    'sought',
-    'text',
-    sql`${holdsLoosely(workers.searchText, value('sought'))} or ${workers.skills} && ${value('skills')}`,
-  ),
+  unlessUnset('terms', 'text', fitsEveryTerm),
   unlessUnset('status', 'text', eq(applications.status, value('status'))),
   unlessUnset('video', 'boolean', sql`(${workers.videoUrl} is not null) = ${value('video')}`),
   unlessUnset('language', 'text', sql`${value('language')} = any(${workers.languages})`),
@@ -69,12 +69,11 @@ export const NARROWING = and(
 /** Undefined for a view that has no search or narrowing. */
 export function narrowingValues({ q, status, video, language, contact }: ApplicantView): object | undefined {
   const values = {
-    sought: q ? looseKey(q) : null,
+    terms: q ? JSON.stringify(searchTerms(q)) : null,
     status: status ?? null,
     video: video ?? null,
     language: language || null,
     contact: contact ?? null,
   };
-  if (Object.values(values).every((each) => each === null)) return undefined;
-  return { ...values, skills: skillsSearchedBy(q ?? '') };
+  return Object.values(values).some((each) => each !== null) ? values : undefined;
 }

@@ -114,8 +114,12 @@ test.each([
   ['सेक्टर-9', ['Mary O’Brien']],
   ['-', []],
   ['chauffeur', ['Mary O’Brien']],
-])('a search for %j is plain text', async (q, names) => {
-  await newApplication({ name: '100% Ravi' });
+  ['driver, brien mary', ['Mary O’Brien']],
+  ['ravi driver', []],
+  ['लखनऊ', ['100% Ravi']],
+  ['"}] \\', []],
+])('a search for %j finds %j', async (q, names) => {
+  await newApplication({ name: '100% Ravi', cityId: 'lucknow' });
   await newApplication({ name: 'Mary O’Brien', locality: 'सेक्टर ९', skills: ['driver'] });
   const { items, counts } = await list(`q=${encodeURIComponent(q)}`);
   expect([items.map(({ worker }) => worker.name), counts.all]).toEqual([names, names.length]);

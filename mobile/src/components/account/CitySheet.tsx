@@ -1,5 +1,5 @@
 import type { City } from '@hiring/domain/cities';
-import { searchCities } from '@hiring/domain/city-search';
+import { citiesSpeltLike, searchCities } from '@hiring/domain/city-search';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -25,7 +25,7 @@ export function CityName({ city }: { city: City }): ReactElement {
     <Text variant="input">
       {name}{' '}
       <Text variant="small" color="secondary">
-        {state}
+        {state !== name && state}
       </Text>
     </Text>
   );
@@ -35,6 +35,7 @@ export function CitySheet({ chosenId, onChoose, onClose }: Props): ReactElement 
   const t = useText();
   const [query, setQuery] = useState('');
   const found = useMemo(() => searchCities(query), [query]);
+  const listed = found.length > 0 ? found : citiesSpeltLike(query);
   const startsGroup = (city: City, index: number): boolean =>
     query.trim() === '' && (index === 0 || found[index - 1]?.regionGroup !== city.regionGroup);
 
@@ -51,16 +52,18 @@ export function CitySheet({ chosenId, onChoose, onClose }: Props): ReactElement 
       />
       <FlatList
         id={CITY_LIST_ID}
-        data={found}
+        data={listed}
         keyExtractor={(city) => city.id}
         initialNumToRender={14}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <Text color="secondary" style={styles.group}>
-            {t('common.noCity')}
-          </Text>
+        ListHeaderComponent={
+          found.length > 0 ? null : (
+            <Text color="secondary" style={styles.group}>
+              {t(listed.length > 0 ? 'common.similarCities' : 'common.noCity')}
+            </Text>
+          )
         }
         renderItem={({ item: city, index }) => (
           <>

@@ -5,9 +5,11 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ContactButtons } from '@/components/contact/ContactButtons';
 import { LastContact } from '@/components/contact/LastContact';
+import { Badge } from '@/components/ui/Badge';
 import { ApplicationBadge } from '@/components/worker/ApplicationBadge';
 import { WorkerCard } from '@/components/worker/WorkerCard';
 import { space } from '@/constants/tokens';
+import { useText } from '@/hooks/useText';
 
 interface Props {
   job: Job;
@@ -18,7 +20,8 @@ interface Props {
 }
 
 function Row({ job, applicant, checked, onPress }: Props): ReactElement {
-  const { worker, matchScore, status } = applicant;
+  const t = useText();
+  const { worker, matchScore, status, note } = applicant;
   return (
     <View style={styles.row}>
       <WorkerCard
@@ -33,6 +36,7 @@ function Row({ job, applicant, checked, onPress }: Props): ReactElement {
           <>
             <ApplicationBadge status={status} />
             <LastContact applicant={applicant} />
+            {note && <Badge tone="grey" label={t('applicants.hasNote')} />}
           </>
         }
         actions={<ContactButtons job={job} worker={worker} />}

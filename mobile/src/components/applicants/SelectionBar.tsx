@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/constants/tokens';
-import { decideWithUndo, type Verdict } from '@/hooks/applicants/review';
+import { decideWithUndo, VERDICTS, type Verdict } from '@/hooks/applicants/review';
 import type { Selection } from '@/hooks/applicants/useSelection';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
@@ -21,6 +21,7 @@ export function SelectionBar({ rows, selection }: { rows: Applicant[]; selection
       chosen.map((application) => ({
         application,
         name: format.workerName(application.worker),
+        erased: application.worker.erased,
       })),
       to,
     );
@@ -41,11 +42,11 @@ export function SelectionBar({ rows, selection }: { rows: Applicant[]; selection
         />
       </View>
       <View style={layout.wrap}>
-        {(['rejected', 'shortlisted'] as const).map((to) => (
+        {VERDICTS.map((to) => (
           <Button
             key={to}
             compact
-            variant={to === 'rejected' ? 'outline' : 'primary'}
+            variant={to === 'rejected' ? 'grey' : 'outline'}
             label={t(`applicants.decide.${to}`)}
             disabled={chosen.length === 0}
             onPress={() => decide(to)}
@@ -65,5 +66,5 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  verdict: { flexGrow: 1, minWidth: '45%' },
+  verdict: { flexGrow: 1, minWidth: '30%', paddingHorizontal: space.xs },
 });

@@ -24,7 +24,7 @@ export function CallNext({ after }: { after: Call }): ReactElement | null {
       <View style={[layout.wrap, layout.spread]}>
         <Text variant="control">{next ? t('contact.upNext', { name: next.worker.name }) : end}</Text>
         <Text variant="control" color="secondary">
-          {t('applicants.position', { position: done, total })}
+          {t('contact.progress', { done, total })}
         </Text>
       </View>
       <View aria-hidden style={styles.track}>

@@ -36,10 +36,11 @@ export function FollowUp({ call, outcome }: { call: Call; outcome: Outcome }): R
     return outcome === 'interested' ? <InviteButton job={job} workerId={workerId} invited={invited} /> : null;
   const verdicts = VERDICTS[outcome];
   if (!verdicts || application.status === 'withdrawn') return null;
-  const decide = (to: Decision): void => queueDecision({ application, name }, to);
+  const person = { application, name, erased: worker.erased };
+  const decide = (to: Decision): void => queueDecision(person, to);
   return (
     <View style={layout.stack}>
-      <DecisionButtons application={application} verdicts={verdicts} onDecide={decide} onTakeBack={decide} />
+      <DecisionButtons person={person} verdicts={verdicts} onDecide={decide} onTakeBack={decide} />
       {application.status === 'hired' && <FilledOffer job={job} />}
     </View>
   );

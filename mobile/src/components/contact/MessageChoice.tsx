@@ -6,10 +6,11 @@ import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/tokens';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useCandidate } from '@/hooks/applicants/useCandidate';
 import { useContact } from '@/hooks/contact/useContact';
 import { useJob } from '@/hooks/jobs/useJobs';
 import { useText } from '@/hooks/useText';
-import { MESSAGE_KINDS, whatsAppMessage, type MessageKind } from '@/locales/whatsapp-message';
+import { MESSAGE_KINDS, usualMessageKind, whatsAppMessage } from '@/locales/whatsapp-message';
 import type { Person } from '@/state/contact';
 import { chooseMessageLanguage, messageLanguage, usePreferences } from '@/state/preferences';
 import { WhatsAppButton } from './ReachButtons';
@@ -19,7 +20,8 @@ export function MessageChoice({ person, phone }: { person: Person; phone: string
   const job = useJob(person.jobId).data;
   const employer = useAccount().data;
   const language = usePreferences(messageLanguage);
-  const [kind, setKind] = useState<MessageKind>('introduce');
+  const { candidate } = useCandidate(person.jobId, person.workerId, false);
+  const [kind, setKind] = useState(usualMessageKind(candidate));
   const { whatsApp } = useContact();
   if (!job) return null;
   return (

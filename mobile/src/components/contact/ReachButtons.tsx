@@ -6,6 +6,7 @@ import { useText } from '@/hooks/useText';
 
 interface Props {
   label?: string;
+  disabled?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -15,7 +16,7 @@ export function CallButton({ label, ...props }: Props): ReactElement {
   return (
     <Button
       label={label ?? t('contact.call')}
-      icon={<Icon name="call-outline" size={20} color="onNavy" />}
+      icon={<Icon name="call-outline" size={20} color={props.disabled ? 'secondary' : 'onNavy'} />}
       {...props}
     />
   );
@@ -27,7 +28,7 @@ export function WhatsAppButton({ label, ...props }: Props): ReactElement {
     <Button
       variant="good"
       label={label ?? t('contact.whatsApp')}
-      icon={<Icon name="logo-whatsapp" size={20} color="onNavy" />}
+      icon={<Icon name="logo-whatsapp" size={20} color={props.disabled ? 'secondary' : 'onNavy'} />}
       {...props}
     />
   );

@@ -15,7 +15,9 @@ export function ChangesNotice(): ReactElement | null {
   const online = useOnline();
   const refused = changes.useValue((value) => value.refused);
   const isStuck = useSending(({ failures }) => failures >= FAILURES_WORTH_TELLING) && online;
-  const unsent = changes.useValue(({ waiting }) => (isStuck ? waiting.length : 0));
+  const unsent = changes.useValue(({ waiting }) =>
+    isStuck ? waiting.filter(({ kind }) => kind !== 'seen').length : 0,
+  );
   const [first, ...others] = refused;
   if (!first && unsent === 0) return null;
 

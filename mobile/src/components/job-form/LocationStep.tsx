@@ -14,6 +14,7 @@ import { useSettled } from '@/hooks/job-form/useSettled';
 import { useText } from '@/hooks/useText';
 import { Place } from './Place';
 import { Review } from './Review';
+import { UnlikelyUnit } from './UnlikelyUnit';
 
 function JobCityField(): ReactElement {
   return (
@@ -90,8 +91,11 @@ function DescriptionField(): ReactElement {
 }
 
 export function LocationStep(): ReactElement {
+  const { payAmount } = useValues('payAmount');
   return (
     <>
+      {/* First, since Publish can be tapped without ever scrolling down to the review. */}
+      <UnlikelyUnit typed={payAmount} />
       <JobCityField />
       <LocalityField />
       <DescriptionField />

@@ -1,41 +1,20 @@
-import { withPayUnit, workingDays } from '@hiring/domain/job-form';
+import { workingDays } from '@hiring/domain/job-form';
 import { formatAmount, formatRupees, readPay, type PayUnit } from '@hiring/domain/pay';
-import { likelierUnit, shareMet, usualAsks } from '@hiring/domain/pay-advice';
+import { shareMet, usualAsks } from '@hiring/domain/pay-advice';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/tokens';
 import { useValues } from '@/hooks/job-form/useField';
-import { useOpenForm } from '@/hooks/job-form/useJobForm';
 import { usePayAsks } from '@/hooks/job-form/useMarket';
 import { useJobText } from '@/hooks/jobs/useJobText';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
+import { UnlikelyUnit } from './UnlikelyUnit';
 
 interface Offer {
   paise: number | undefined;
   unit: PayUnit;
-}
-
-/** Asks, and never blocks: the employer may mean it. */
-export function UnlikelyUnit({ paise, unit }: Offer): ReactElement | null {
-  const t = useText();
-  const format = useFormat();
-  const { change } = useOpenForm();
-  const likelier = paise ? likelierUnit(paise, unit) : null;
-  if (!paise || !likelier) return null;
-  const meant = format.payInWords(paise, likelier);
-  return (
-    <Notice
-      tone="warn"
-      message={t('jobForm.unlikely', { typed: format.payInWords(paise, unit), meant })}
-      action={{
-        label: t('jobForm.useUnit', { meant }),
-        onPress: () => change((form) => withPayUnit(form, likelier)),
-      }}
-    />
-  );
 }
 
 function Guidance({ paise, unit }: Offer): ReactElement | null {
@@ -89,7 +68,7 @@ export function PayAdvice({ typed }: { typed: string }): ReactElement {
           {perShift}
         </Text>
       )}
-      <UnlikelyUnit paise={paise} unit={form.payUnit} />
+      <UnlikelyUnit typed={typed} />
       <Guidance paise={paise} unit={form.payUnit} />
     </>
   );

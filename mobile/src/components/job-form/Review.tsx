@@ -19,7 +19,6 @@ import { useJobText } from '@/hooks/jobs/useJobText';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import type { JobFormRoutes } from '@/navigation/routes';
-import { UnlikelyUnit } from './PayAdvice';
 
 const ICONS = {
   category: 'people-outline',
@@ -90,31 +89,28 @@ export function Review(): ReactElement {
   const headcount = readHeadcount(role.headcount).value;
   const paise = readPay(payAmount).value;
   return (
-    <>
-      <View style={[layout.hero, styles.card]}>
-        <Text role="heading" variant="small" color="onNavySoft">
-          {t('jobForm.review')}
+    <View style={[layout.hero, styles.card]}>
+      <Text role="heading" variant="small" color="onNavySoft">
+        {t('jobForm.review')}
+      </Text>
+      <View style={[layout.wrap, layout.spread, styles.top]}>
+        <Text variant="heading" color="onNavy">
+          {cleanLine(title) || t('jobs.untitled')}
         </Text>
-        <View style={[layout.wrap, layout.spread, styles.top]}>
-          <Text variant="heading" color="onNavy">
-            {cleanLine(title) || t('jobs.untitled')}
-          </Text>
-          {paise && <Money paise={paise} unit={payUnit} />}
-        </View>
-        <Line
-          field="category"
-          value={category && headcount ? text.role({ ...role, category, headcount }) : null}
-        />
-        <Line field="startDate" value={text.dates(when)} />
-        <Line field="startTime" value={text.hours(when)} />
-        <Line
-          field="payAmount"
-          value={paise ? text.perShift(paise, payUnit, { ...when, days: workingDays(when) }) : null}
-        />
-        <LocationLines />
+        {paise && <Money paise={paise} unit={payUnit} />}
       </View>
-      <UnlikelyUnit paise={paise} unit={payUnit} />
-    </>
+      <Line
+        field="category"
+        value={category && headcount ? text.role({ ...role, category, headcount }) : null}
+      />
+      <Line field="startDate" value={text.dates(when)} />
+      <Line field="startTime" value={text.hours(when)} />
+      <Line
+        field="payAmount"
+        value={paise ? text.perShift(paise, payUnit, { ...when, days: workingDays(when) }) : null}
+      />
+      <LocationLines />
+    </View>
   );
 }
 

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { CardTop } from './CardTop';
+import { UnsavedChanges } from './UnsavedChanges';
 
 export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactElement {
   const t = useText();
@@ -52,6 +53,7 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactElemen
           )}
         </View>
       </View>
+      <UnsavedChanges job={job} />
     </Tap>
   );
 });

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Money } from '@/components/ui/Money';
 import { Notice } from '@/components/ui/Notice';
+import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 import { useOpenJobForm } from '@/hooks/job-form/useOpenJobForm';
@@ -16,10 +17,11 @@ import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { JobMoveConfirm } from './JobMoveConfirm';
 import { StatusBadge } from './StatusBadge';
+import { UnsavedChanges } from './UnsavedChanges';
 
 const MOVES: JobMove[] = ['filled', 'closed', 'active'];
 
-export function JobSummary({ job }: { job: Job }): ReactElement {
+export function JobSummary({ job, onSeeHired }: { job: Job; onSeeHired: () => void }): ReactElement {
   const t = useText();
   const format = useFormat();
   const text = useJobText();
@@ -49,9 +51,11 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
         <View style={[layout.wrap, layout.spread, styles.top]}>
           <Money paise={job.payAmount} unit={job.payUnit} />
           <View style={layout.row}>
-            <Text variant="small" color="onNavySoft">
-              {t('jobs.hired', { hired: job.hiredCount, headcount: job.headcount })}
-            </Text>
+            <Tap disabled={job.hiredCount === 0} onPress={onSeeHired} style={styles.hired}>
+              <Text variant="small" color="onNavySoft" style={job.hiredCount > 0 && styles.link}>
+                {t('jobs.hired', { hired: job.hiredCount, headcount: job.headcount })}
+              </Text>
+            </Tap>
             <StatusBadge status={job.status} />
           </View>
         </View>
@@ -69,6 +73,7 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
           )}
         </View>
       </View>
+      <UnsavedChanges job={job} />
       {offer && (
         <Notice
           tone={offer.to === 'filled' ? 'good' : 'warn'}
@@ -89,6 +94,8 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: space.md },
   top: { rowGap: 0 },
+  hired: { justifyContent: 'center' },
+  link: { textDecorationLine: 'underline' },
   actions: { gap: space.xs },
   action: { flexGrow: 1, paddingHorizontal: space.xs },
 });

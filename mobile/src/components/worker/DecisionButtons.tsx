@@ -1,28 +1,27 @@
-import type { Application } from '@hiring/domain/schemas/application';
 import type { Decision } from '@hiring/domain/status';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { space } from '@/constants/tokens';
-import { canDecide, type Verdict } from '@/hooks/applicants/review';
+import { canDecide, type Reviewed, type Verdict } from '@/hooks/applicants/review';
 import { useText } from '@/hooks/useText';
 import { ApplicationBadge } from './ApplicationBadge';
 
 /** A decision brings up the next person, on whom the second half of a double tap must not land. */
-const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_MS = 600;
 
 interface Props {
-  application: Application;
+  person: Reviewed;
   verdicts: Verdict[];
   onDecide: (to: Verdict) => void;
   onTakeBack: (to: Decision) => void;
 }
 
 /** The decisions that are still open, or the one that was made with a way to take it back. */
-export function DecisionButtons({ application, verdicts, onDecide, onTakeBack }: Props): ReactElement {
+export function DecisionButtons({ person, verdicts, onDecide, onTakeBack }: Props): ReactElement {
   const t = useText();
-  const { status, previousStatus } = application;
+  const { status, previousStatus } = person.application;
   const isFinal = status === 'hired' || status === 'rejected';
   const [justDecided, setJustDecided] = useState(false);
   useEffect(() => {
@@ -43,7 +42,7 @@ export function DecisionButtons({ application, verdicts, onDecide, onTakeBack }:
         <Button
           compact
           variant="grey"
-          label={t(`applicants.moveBack.${previousStatus === 'shortlisted' ? 'shortlisted' : 'applied'}`)}
+          label={t(`applicants.takeBack.${status}`)}
           onPress={() => onTakeBack(previousStatus)}
           style={layout.grow}
         />
@@ -66,7 +65,7 @@ export function DecisionButtons({ application, verdicts, onDecide, onTakeBack }:
               compact
               variant={to === 'rejected' ? 'grey' : 'outline'}
               label={t(`applicants.decide.${to}`)}
-              disabled={!canDecide(application, to)}
+              disabled={!canDecide(person, to)}
               onPress={() => decide(to)}
               style={styles.verdict}
             />

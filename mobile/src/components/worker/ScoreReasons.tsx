@@ -63,6 +63,11 @@ export const ScoreReasons = memo(function ScoreReasons({
           </Text>
         </View>
       ))}
+      {worker.expectedPayUnit !== job.payUnit && (
+        <Text variant="small" color="secondary">
+          {t('applicants.payBasis')}
+        </Text>
+      )}
     </View>
   );
 });

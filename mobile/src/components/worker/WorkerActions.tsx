@@ -6,7 +6,7 @@ import { CallButton, WhatsAppButton } from '@/components/contact/ReachButtons';
 import { InviteButton } from '@/components/matches/InviteButton';
 import { layout } from '@/components/ui/layout';
 import { space } from '@/constants/tokens';
-import { decideWithUndo, queueDecision, type Verdict } from '@/hooks/applicants/review';
+import { decideWithUndo, queueDecision, VERDICTS } from '@/hooks/applicants/review';
 import { useContact } from '@/hooks/contact/useContact';
 import { useFormat } from '@/hooks/useFormat';
 import { DecisionButtons } from './DecisionButtons';
@@ -18,36 +18,40 @@ interface Props {
   onUndone: () => void;
 }
 
-/** The foot of a profile: decide or invite, and get in touch. */
+/**
+ * The foot of a profile: decide or invite, and get in touch. Buttons that do not apply stay, disabled: in a
+ * shorter foot, Undo would slide under the thumb that is tapping through a list.
+ */
 export function WorkerActions({ job, candidate, onDecided, onUndone }: Props): ReactElement {
   const { call, whatsApp } = useContact();
   const { worker, application, invited } = candidate;
   const { phone } = worker;
   const name = useFormat().workerName(worker);
   const person = { jobId: job.id, workerId: worker.id, name };
-  // An erased worker can be cleared away, but not taken on.
-  const verdicts: Verdict[] = worker.erased ? ['rejected'] : ['rejected', 'shortlisted', 'hired'];
+  const reviewed = application && { application, name, erased: worker.erased };
 
   return (
     <>
       {!application && <InviteButton compact job={job} workerId={worker.id} invited={invited} />}
-      {application && (
+      {reviewed && (
         <DecisionButtons
-          application={application}
-          verdicts={verdicts}
+          person={reviewed}
+          verdicts={VERDICTS}
           onDecide={(to) => {
-            decideWithUndo([{ application, name }], to, onUndone);
+            decideWithUndo([reviewed], to, onUndone);
             onDecided();
           }}
-          onTakeBack={(to) => queueDecision({ application, name }, to)}
+          onTakeBack={(to) => queueDecision(reviewed, to)}
         />
       )}
-      {phone && (
-        <View style={layout.wrap}>
-          <CallButton onPress={() => void call(person, phone)} style={styles.half} />
-          <WhatsAppButton onPress={() => void whatsApp(job, person, phone)} style={styles.half} />
-        </View>
-      )}
+      <View style={layout.wrap}>
+        <CallButton disabled={!phone} onPress={() => phone && void call(person, phone)} style={styles.half} />
+        <WhatsAppButton
+          disabled={!phone}
+          onPress={() => phone && void whatsApp(job, person, phone)}
+          style={styles.half}
+        />
+      </View>
     </>
   );
 }

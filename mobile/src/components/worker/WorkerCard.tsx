@@ -66,7 +66,7 @@ export function WorkerCard({
   const rest = `${jobSkill && otherSkills && ', '}${otherSkills}${(jobSkill || otherSkills) && ' · '}${years}`;
   const spoken = [
     name,
-    isNew && t('applicants.filter.new'),
+    isNew && t('applicants.isNew'),
     match,
     place,
     jobSkill + rest,
@@ -119,7 +119,7 @@ export function WorkerCard({
               {format.pay(convertPay(worker.expectedPay, worker.expectedPayUnit, job.payUnit), job.payUnit)}
             </Text>
           )}
-          {isNew && <Badge tone="navy" label={t('applicants.filter.new')} />}
+          {isNew && <Badge tone="navy" label={t('applicants.isNew')} />}
           {badges}
           {isSameArea && <Badge tone="good" label={t('applicants.sameArea')} />}
           {!worker.active && !worker.erased && <Badge tone="grey" label={t('applicants.inactive')} />}

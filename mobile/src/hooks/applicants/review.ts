@@ -1,6 +1,6 @@
 import type { Application } from '@hiring/domain/schemas/application';
 import type { Candidate } from '@hiring/domain/schemas/candidate';
-import { decide, type Decision } from '@hiring/domain/status';
+import { decide, takesOn, type Decision } from '@hiring/domain/status';
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useRef } from 'react';
 import { textIn } from '@/locales/text';
@@ -14,9 +14,11 @@ import { hideToast, showToast } from '@/state/toast';
 export interface Reviewed {
   application: Application;
   name: string;
+  erased?: boolean;
 }
 
-export type Verdict = Exclude<Decision, 'applied'>;
+export const VERDICTS = ['rejected', 'shortlisted', 'hired'] satisfies Decision[];
+export type Verdict = (typeof VERDICTS)[number];
 
 const about = ({ application: { id, jobId, workerId }, name }: Reviewed) =>
   ({ applicationId: id, jobId, workerId, name }) as const;
@@ -41,8 +43,8 @@ export function saveNote(person: Reviewed, note: string): void {
   queueChanges({ ...about(person), kind: 'note', note });
 }
 
-export function canDecide(application: Application, to: Decision): boolean {
-  return application.status !== to && decide(application, to) !== null;
+export function canDecide({ application, erased }: Reviewed, to: Decision): boolean {
+  return application.status !== to && decide(application, to) !== null && !(erased && takesOn(to));
 }
 
 export function queueDecision(person: Reviewed, to: Decision): void {
@@ -54,7 +56,7 @@ export function queueDecision(person: Reviewed, to: Decision): void {
 /** Decides for those of `people` whose status allows it, and offers Undo in a toast. */
 export function decideWithUndo(people: Reviewed[], to: Verdict, onUndo?: () => void): void {
   const t = textIn(appLanguage());
-  const decided = people.filter(({ application }) => canDecide(application, to));
+  const decided = people.filter((one) => canDecide(one, to));
   const made = decided.map(
     (one) => ({ ...about(one), kind: 'decision', from: one.application.status, to }) as const,
   );

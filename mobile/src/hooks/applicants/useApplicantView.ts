@@ -3,6 +3,7 @@ import { cleanLine } from '@hiring/domain/text';
 import { useCallback, useEffect, useState } from 'react';
 
 const TYPING_PAUSE_MS = 300;
+const EVERYONE: ApplicantView = { filter: 'all', sort: 'best' };
 
 export interface ViewState {
   view: ApplicantView;
@@ -12,10 +13,12 @@ export interface ViewState {
   setTyped: (text: string) => void;
   /** Drops the search, the narrowing and the sort, and keeps the filter. */
   clear: () => void;
+  /** Everyone hired, whatever was chosen before. */
+  showHired: () => void;
 }
 
 export function useApplicantView(): ViewState {
-  const [view, setView] = useState<ApplicantView>({ filter: 'all', sort: 'best' });
+  const [view, setView] = useState(EVERYONE);
   const [typed, setTyped] = useState('');
   const q = cleanLine(typed) || undefined;
   useEffect(() => {
@@ -32,5 +35,9 @@ export function useApplicantView(): ViewState {
       setTyped('');
       setView(({ filter }) => ({ filter, sort: 'best' }));
     },
+    showHired: useCallback(() => {
+      setTyped('');
+      setView({ ...EVERYONE, status: 'hired' });
+    }, []),
   };
 }

@@ -15,7 +15,7 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { knownCandidate } from '@/hooks/applicants/useCandidate';
 import { keys } from '@/hooks/query-keys';
-import { whatsAppMessage, type MessageKind } from '@/locales/whatsapp-message';
+import { usualMessageKind, whatsAppMessage, type MessageKind } from '@/locales/whatsapp-message';
 import { hasWhatsApp, openLink } from '@/services/device/contact-links';
 import { queueChanges } from '@/state/changes';
 import { closeContactSheet, showContactStep, unansweredCall, type Person } from '@/state/contact';
@@ -69,8 +69,9 @@ function contactActions(client: QueryClient): ContactActions {
         unansweredCall.update(() => ({ ...person, contact, view: view ?? viewHolding(person) }));
         closeContactSheet();
       }),
-    whatsApp: (job, person, phone, kind = 'introduce') =>
+    whatsApp: (job, person, phone, chosen) =>
       once(async () => {
+        const kind = chosen ?? usualMessageKind(knownCandidate(client, job.id, person.workerId));
         const employer = client.getQueryData<Employer>(keys.account);
         const text = whatsAppMessage({ job, workerName: person.name, employer }, kind, messageLanguage());
         const opened = (await hasWhatsApp()) && (await openLink(whatsAppLink(phone, text)));

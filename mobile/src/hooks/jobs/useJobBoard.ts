@@ -3,7 +3,7 @@ import type { Job } from '@hiring/domain/schemas/job';
 import { isSameJob, readJobForm } from '@hiring/domain/schemas/job-form';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { drafts, removeDraft, type Draft } from '@/state/drafts';
+import { drafts, removeDraft, saveDraft, type Draft } from '@/state/drafts';
 import { itemsOf } from '../paged';
 import { useJobs, type JobTab } from './useJobs';
 
@@ -37,12 +37,14 @@ function mergeDrafts(onDevice: Record<string, Draft>, onServer: Job[]): ListedDr
   return [...listed.values()].sort((a, b) => b.savedAt.localeCompare(a.savedAt));
 }
 
-/** After a Publish whose reply was lost the job turns up as active. Its draft goes unless it holds more. */
-function removePublishedDrafts(active: Job[]): void {
+/** After a Publish whose reply was lost the job turns up as active. Later changes to it become an edit. */
+function settlePublishedDrafts(active: Job[]): void {
   for (const job of active) {
     const draft = drafts.get()[job.id];
-    const fields = draft && readJobForm(draft.form, null).fields;
+    if (!draft) continue;
+    const { fields } = readJobForm(draft.form, null);
     if (fields && isSameJob(fields, job)) removeDraft(job.id);
+    else if (!draft.isEdit) saveDraft(job.id, { ...draft, isEdit: true });
   }
 }
 
@@ -60,7 +62,7 @@ export function useJobBoard(tab: JobTab): Board {
   };
 
   useEffect(() => {
-    if (focused) removePublishedDrafts(itemsOf(active.data));
+    if (focused) settlePublishedDrafts(itemsOf(active.data));
   }, [focused, active.data]);
 
   const serverDrafts = hasServerDrafts ? itemsOf(lists.draft.data) : [];

@@ -23,5 +23,6 @@ export const common = {
   searchCity: 'Search for a city',
   ncr: 'Delhi NCR',
   otherCities: 'Other cities',
+  similarCities: 'No city by that name. Choose one of these, or try the nearest large city.',
   noCity: 'No city by that name. Try the nearest large city.',
 };

@@ -20,6 +20,7 @@ export const contact = {
   skip: 'Skip',
   changeAnswer: 'Change answer',
   callNext: 'Call next',
+  progress: '{{done}} of {{total}} contacted',
   upNext: 'Next: {{name}}',
   nobodyLeft: 'Nobody is left to call in this list.',
   restNotLoaded: 'The rest of the list is not on this phone yet.',

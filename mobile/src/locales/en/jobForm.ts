@@ -37,7 +37,7 @@ export const jobForm = {
   preset: { morning: 'Morning', day: 'Day', evening: 'Evening', night: 'Night' },
   startTime: 'Start time',
   endTime: 'End time',
-  length: { hours: '{{count}} h', minutes: '{{count}} min' },
+  length: { hours_one: '{{count}} h', hours_other: '{{count}} h', minutes: '{{count}} min' },
   endsNextDay: '{{length}}, ends next day',
   pay: 'Pay',
   unitGroup: 'Paid by the',

@@ -7,7 +7,7 @@ export const common: typeof en.common = {
   save: 'सेव करें',
   done: 'हो गया',
   cancel: 'रहने दें',
-  dismiss: 'हटाएँ',
+  dismiss: 'छिपाएँ',
   retry: 'फिर कोशिश करें',
   undo: 'वापस लें',
   loading: 'लोड हो रहा है',
@@ -25,5 +25,6 @@ export const common: typeof en.common = {
   searchCity: 'शहर खोजें',
   ncr: 'दिल्ली NCR',
   otherCities: 'दूसरे शहर',
+  similarCities: 'इस नाम का शहर नहीं मिला। इनमें से चुनें, या पास का बड़ा शहर खोजें।',
   noCity: 'इस नाम का शहर नहीं मिला। पास का बड़ा शहर खोजें।',
 };

@@ -10,7 +10,7 @@ export const notifications: typeof en.notifications = {
   },
   formerWorker: 'एक पुराने कामगार',
   unread: 'पढ़ी नहीं गई',
-  markAllRead: 'सब पढ़ ली',
+  markAllRead: 'सब पढ़ लीं',
   emptyTitle: 'अभी कोई सूचना नहीं',
   emptyHint: 'नए आवेदक, स्मार्ट मैच और वीडियो यहाँ दिखेंगे।',
   offer: 'कोई आवेदन करे तो तुरंत जानना चाहेंगे?',
