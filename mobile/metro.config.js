@@ -7,6 +7,11 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-if (process.env.DEMO_BUILD) config.resolver.resolveRequest = require('./demo/resolver');
+config.resolver.resolveRequest = (context, name, platform) => {
+  // The form resolver's CommonJS build would bring a second react-hook-form into the phone bundles.
+  const mainFields = name.startsWith('@hookform/resolvers') ? ['module', 'main'] : context.mainFields;
+  const resolve = process.env.DEMO_BUILD ? require('./demo/resolver') : context.resolveRequest;
+  return resolve({ ...context, mainFields }, name, platform);
+};
 
 module.exports = config;
