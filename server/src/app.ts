@@ -62,9 +62,10 @@ export async function buildApp({
     await connection.close();
   });
 
-  // Many clients name a content type on every request, which Fastify refuses when there is no body.
-  api.addHook('onRequest', async ({ headers }) => {
-    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+  // Many clients name a content type on every request, which Fastify refuses even on a route that takes no body.
+  api.addHook('onRequest', async ({ headers, routeOptions }) => {
+    const isEmpty = !Number(headers['content-length']) && !headers['transfer-encoding'];
+    if (isEmpty && !routeOptions.schema?.body) delete headers['content-type'];
   });
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
